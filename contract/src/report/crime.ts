@@ -1,0 +1,3 @@
+import {partSchema} from './base.ts';
+
+export const crimeSchema = partSchema.meta({id: 'Crime'});

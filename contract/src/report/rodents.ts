@@ -1,0 +1,3 @@
+import {partSchema} from './base.ts';
+
+export const rodentsSchema = partSchema.meta({id: 'Rodents'});

@@ -1,0 +1,3 @@
+import {partSchema} from './base.ts';
+
+export const violationsSchema = partSchema.meta({id: 'Violations'});

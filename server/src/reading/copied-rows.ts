@@ -1,0 +1,85 @@
+import {dayOf, type Box, type Period} from '@city/contract';
+import type {Database} from 'better-sqlite3';
+import {boxOf} from '../common/geometry.ts';
+import type {Dataset} from '../sources/dataset.ts';
+import {cell} from '../sources/soql.ts';
+
+/** The questions that a local copy and the portal can both answer. */
+export type Lookup = {
+  box?: Box;
+  period?: Period;
+  keys?: string[];
+  /** Keeps the newest rows, where the dataset has a date. */
+  limit?: number;
+};
+
+/** Parsing an outline costs more than keeping it. */
+const KEEP_PARSED_FROM_BYTES = 4000;
+
+/** Creates a copy's tables and returns the function that adds a page of rows. */
+export function rowWriter(
+  db: Database,
+  {key, date, position}: Dataset,
+): (rows: object[]) => void {
+  db.exec(`CREATE TABLE rows (id INTEGER PRIMARY KEY, key TEXT, day TEXT, json TEXT NOT NULL);
+           CREATE INDEX rows_by_key ON rows (key) WHERE key IS NOT NULL;
+           CREATE VIRTUAL TABLE boxes USING rtree (id, south, north, west, east);`);
+  const addRow = db.prepare(
+    'INSERT INTO rows (key, day, json) VALUES (?, ?, ?)',
+  );
+  const addBox = db.prepare(
+    'INSERT INTO boxes VALUES (?, @south, @north, @west, @east)',
+  );
+  return db.transaction((rows: object[]) => {
+    for (const row of rows) {
+      const time = date && cell(row, date);
+      const added = addRow.run(
+        key && cell(row, key),
+        time && dayOf(time),
+        JSON.stringify(row),
+      );
+      const shape = position?.shapeOf(row);
+      if (shape) {
+        addBox.run(added.lastInsertRowid, boxOf(shape));
+      }
+    }
+  });
+}
+
+const parsedRows = new WeakMap<Database, Map<number, object>>();
+
+export function copiedRows(
+  db: Database,
+  {box, period, keys, limit}: Lookup,
+): object[] {
+  const sql = [
+    box
+      ? 'SELECT id FROM boxes CROSS JOIN rows USING (id) WHERE true'
+      : 'SELECT id FROM rows WHERE true',
+    box &&
+      'AND north >= @south AND south <= @north AND east >= @west AND west <= @east',
+    period && 'AND day BETWEEN @from AND @to',
+    keys && 'AND key IN (SELECT value FROM json_each(@keys))',
+    limit && 'ORDER BY day DESC, id LIMIT @limit',
+  ];
+  const ids = db
+    .prepare<object, number>(sql.filter(Boolean).join(' '))
+    .pluck()
+    .all({...box, ...period, keys: JSON.stringify(keys), limit});
+  const jsonOf = db
+    .prepare<number, string>('SELECT json FROM rows WHERE id = ?')
+    .pluck();
+  const kept = parsedRows.get(db) ?? new Map<number, object>();
+  parsedRows.set(db, kept);
+  return ids.map(id => {
+    let row = kept.get(id);
+    if (!row) {
+      const json = jsonOf.get(id) as string;
+      row = JSON.parse(json) as object;
+      if (json.length >= KEEP_PARSED_FROM_BYTES) {
+        kept.set(id, row);
+      }
+    }
+    return row;
+  });
+}

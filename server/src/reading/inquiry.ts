@@ -1,0 +1,229 @@
+import type {Day, Provenance, SourceInfo, SourceStatus} from '@city/contract';
+import {Logger} from '@nestjs/common';
+import {instantAt, today} from '../common/calendar.ts';
+import {compareText} from '../common/collections.ts';
+import {
+  isDataset,
+  type Dataset,
+  type Row,
+  type Span,
+} from '../sources/dataset.ts';
+import {
+  rowsRequest,
+  spanRequest,
+  type SourceRequest,
+} from '../sources/soda-requests.ts';
+import {
+  and,
+  byRowId,
+  descending,
+  during,
+  oneOf,
+  type Query,
+  type RowOf,
+  type Selection,
+} from '../sources/soql.ts';
+import {SourceError} from '../sources/source-error.ts';
+import type {Copy, CopyPlan} from '../storage/copy-plan.ts';
+import type {LocalCopies} from '../storage/local-copies.ts';
+import {copiedRows, type Lookup} from './copied-rows.ts';
+import {planOf} from './dataset-plans.ts';
+import {Ledger, type Entry} from './ledger.ts';
+import {SOURCE_DEADLINE_MS, type LiveReader} from './live-reader.ts';
+
+type Means = {
+  live: LiveReader;
+  copies: LocalCopies;
+  sample: boolean;
+  lifetimeSec: number;
+};
+
+const log = new Logger('Sources');
+
+function asQuery(
+  {position, date, key, id}: Dataset,
+  {box, period, keys, limit}: Lookup,
+): Query {
+  if ((box && !position) || (period && !date) || (keys && !key)) {
+    throw new TypeError(
+      `${id} does not describe the column that this look-up needs`,
+    );
+  }
+  return {
+    where: and(
+      box && position?.inBox(box),
+      period && date && during(date, period),
+      keys && key && oneOf(key, keys),
+    ),
+    order: limit && date ? [descending(date), byRowId] : undefined,
+    limit,
+  };
+}
+
+/**
+ * All the reading behind one answer. A read that fails gives `undefined`, never
+ * an empty list, and shows up in `provenance` without the caller's help.
+ */
+export class Inquiry {
+  readonly today: Day = today();
+
+  constructor(
+    private readonly means: Means,
+    private readonly ledger: Ledger = new Ledger(),
+    private readonly deadline: number = Date.now() + SOURCE_DEADLINE_MS,
+  ) {}
+
+  get copies(): LocalCopies {
+    return this.means.copies;
+  }
+
+  /** The same inquiry with less patience, for a read that others depend on or can do without. */
+  within(ms: number): Inquiry {
+    return new Inquiry(
+      this.means,
+      this.ledger,
+      Math.min(this.deadline, Date.now() + ms),
+    );
+  }
+
+  async fetch<T>(
+    source: SourceInfo,
+    request: SourceRequest<T>,
+  ): Promise<T | undefined> {
+    const {live, lifetimeSec} = this.means;
+    try {
+      return this.ledger.note(
+        source,
+        await live.read(request, {
+          lifetimeSec,
+          waitMs: Math.max(this.deadline - Date.now(), 0),
+        }),
+      );
+    } catch (cause) {
+      const error =
+        cause instanceof SourceError
+          ? cause
+          : new SourceError('changed', 'its reply could not be read');
+      log.warn(`${source.id} failed: ${error.message}`);
+      this.ledger.entry(source).error = error;
+      return undefined;
+    }
+  }
+
+  /** Asks the portal for chosen columns or aggregates. */
+  async select<S extends Selection>(
+    dataset: Dataset,
+    select: S,
+    query: Query,
+  ): Promise<RowOf<S>[] | undefined> {
+    const reply = await this.fetch(
+      dataset,
+      rowsRequest(dataset, select, query),
+    );
+    this.ledger.entry(dataset).unreadRows += reply?.unread ?? 0;
+    return reply?.rows;
+  }
+
+  /** Asks the portal for whole rows. */
+  rows<D extends Dataset>(
+    dataset: D,
+    query: Query,
+  ): Promise<Row<D>[] | undefined> {
+    return this.select<D['columns']>(dataset, dataset.columns, query);
+  }
+
+  /** Rows from the dataset's local copy, or from the portal while there is none. */
+  async lookUp<D extends Dataset>(
+    dataset: D,
+    lookup: Lookup = {},
+  ): Promise<Row<D>[] | undefined> {
+    const query = asQuery(dataset, lookup);
+    const copied =
+      dataset.copy &&
+      this.copied(
+        dataset,
+        planOf(dataset),
+        ({db}) => copiedRows(db, lookup) as Row<D>[],
+      );
+    return copied ?? this.rows(dataset, query);
+  }
+
+  /** Nothing while the copy is not there, which is not noted as a failure. */
+  copied<Summary, T>(
+    source: SourceInfo,
+    plan: CopyPlan<Summary>,
+    read: (copy: Copy<Summary>) => T,
+  ): T | undefined {
+    const reading = this.copies.read(plan, read);
+    return reading && this.ledger.note(source, reading);
+  }
+
+  async span(dataset: Dataset): Promise<Span | undefined> {
+    const known = this.copies.read(
+      planOf(dataset),
+      ({summary}) => summary.span,
+    );
+    // A copy's span must be that of its rows, however old they are.
+    if (known && (dataset.copy || !known.stale)) {
+      return this.ledger.note(dataset, known);
+    }
+    const request = spanRequest(dataset, this.today);
+    const span = request ? await this.fetch(dataset, request) : {};
+    this.ledger.entry(dataset).dataThrough = span?.last;
+    return span;
+  }
+
+  /** Ends the request with 502 or 504 if a read that the answer cannot do without has failed. */
+  need<T>(value: T | undefined): T {
+    if (value === undefined) {
+      throw this.ledger.unavailable();
+    }
+    return value;
+  }
+
+  /** Ends the request with 502 or 504 if every main source that was asked has failed. */
+  provenance(mainSources: SourceInfo[]): Provenance {
+    const {entries} = this.ledger;
+    const sources = entries
+      .map(entry =>
+        this.statusOf(
+          entry,
+          mainSources.some(({id}) => id === entry.source.id),
+        ),
+      )
+      .sort(
+        (a, b) =>
+          Number(b.main) - Number(a.main) || compareText(a.name, b.name),
+      );
+    const main = sources.filter(source => source.main);
+    if (main.length > 0 && main.every(({status}) => status === 'error')) {
+      throw this.ledger.unavailable();
+    }
+    const oldest = Math.min(
+      Date.now(),
+      ...entries.map(({fetchedAt}) => fetchedAt ?? Infinity),
+    );
+    return {sources, fetchedAt: instantAt(oldest), sample: this.means.sample};
+  }
+
+  private statusOf(
+    {source, error, stale, fetchedAt, unreadRows, dataThrough}: Entry,
+    main: boolean,
+  ): SourceStatus {
+    const summary = isDataset(source)
+      ? this.copies.read(planOf(source), copy => copy.summary)?.value
+      : undefined;
+    const answered = stale ? 'stale' : 'ok';
+    return {
+      datasetId: source.id,
+      name: source.name,
+      url: source.url,
+      status: error ? 'error' : answered,
+      main,
+      fetchedAt: fetchedAt ? instantAt(fetchedAt) : undefined,
+      dataThrough: dataThrough ?? summary?.span.last,
+      updatedOn: summary?.updatedOn,
+      unreadRows: unreadRows || undefined,
+    };
+  }
+}
