@@ -14,6 +14,13 @@ export const summarySchema = z.object({
   priorCount: z.int().optional(),
   trendPct: z.int().optional(),
 });
+export type Summary = z.infer<typeof summarySchema>;
+
+/** How many there are of each type, largest first. */
+export const tallySchema = z.array(
+  z.object({type: z.string(), count: z.int()}),
+);
+export type Tally = z.infer<typeof tallySchema>;
 
 /** What every part of a report has. Each part extends it with its own fields. */
 export const partSchema = provenanceSchema.extend({

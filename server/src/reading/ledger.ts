@@ -39,7 +39,9 @@ export class Ledger {
 
   unavailable(): Refusal {
     const failed = this.entries.filter(({error}) => error);
-    const names = failed.map(({source}) => source.name).join('; ');
+    const names =
+      failed.map(({source}) => source.name).join('; ') ||
+      'part of the period is missing';
     return failed.some(({error}) => error?.kind === 'timeout')
       ? new Refusal(
           504,

@@ -43,7 +43,7 @@ export function rowsRequest<S extends Selection>(
   };
 }
 
-/** Mistyped dates, long past or in the future, are left out. */
+/** Of the whole dataset, not just the rows that we read. Mistyped dates are left out. */
 export function spanRequest(
   dataset: Dataset,
   today: Day,
@@ -53,7 +53,7 @@ export function spanRequest(
     return undefined;
   }
   const request = rowsRequest(
-    dataset,
+    {...dataset, only: undefined},
     {oldest: lowest(date), newest: highest(date)},
     {where: during(date, {from: '1901-01-01', to: today}), limit: 1},
   );

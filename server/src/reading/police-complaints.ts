@@ -1,0 +1,68 @@
+import type {CrimeRecord, Day, Period, Point} from '@city/contract';
+import {addDays} from '../common/calendar.ts';
+import {compareText, newestFirst, uniqueBy} from '../common/collections.ts';
+import {
+  crimeHistoric,
+  crimeRecord,
+  crimeThisYear,
+} from '../datasets/crime.source.ts';
+import type {Inquiry} from './inquiry.ts';
+import {rowsNear} from './nearby.ts';
+
+export const CRIME_DATASETS = [crimeThisYear, crimeHistoric];
+
+/** Complaints from both police datasets, and the stretches of days for which they are complete. */
+export type PoliceComplaints = {records: CrimeRecord[]; published: Period[]};
+
+/** Whether the stretches leave no day of the period out. */
+export function isCovered(period: Period, stretches: Period[]): boolean {
+  let next = period.from;
+  for (const {from, to} of stretches.toSorted((a, b) =>
+    compareText(a.from, b.from),
+  )) {
+    if (from <= next && to >= next) {
+      next = addDays(to, 1);
+    }
+  }
+  return next > period.to;
+}
+
+/** A dataset that fails adds neither records nor a stretch. */
+export async function complaintsNear(
+  inquiry: Inquiry,
+  around: {centre: Point; radiusM: number; period: Period},
+): Promise<PoliceComplaints> {
+  const parts = await Promise.all(
+    CRIME_DATASETS.map(async (dataset): Promise<PoliceComplaints> => {
+      const [span, near] = await Promise.all([
+        inquiry.span(dataset),
+        rowsNear(inquiry, dataset, around),
+      ]);
+      if (!near || !span?.first || !span.last) {
+        return {records: [], published: []};
+      }
+      return {
+        records: near.map(({row, distanceM}) => ({
+          ...crimeRecord(dataset.id, row),
+          distanceM,
+        })),
+        published: [{from: span.first, to: span.last}],
+      };
+    }),
+  );
+  return {
+    records: uniqueBy(
+      parts.flatMap(part => part.records),
+      record => record.id,
+    ).sort(newestFirst),
+    published: parts.flatMap(part => part.published),
+  };
+}
+
+/** The day of the newest complaint; none if nothing is published. Fails the request if it cannot be known. */
+export async function lastCrimeDay(inquiry: Inquiry): Promise<Day | undefined> {
+  return (
+    inquiry.need(await inquiry.span(crimeThisYear)).last ??
+    inquiry.need(await inquiry.span(crimeHistoric)).last
+  );
+}
