@@ -1,0 +1,25 @@
+import {dayOf, type Instant, type Period} from '@city/contract';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+
+// The server writes every time in New York's own offset. Reading the digits as
+// they stand shows New York time wherever the phone is.
+
+/** "Jan 6, 2027", of a day or an instant. */
+export const formatDay = (time: string, pattern = 'MMM d, yyyy'): string =>
+  format(parseISO(dayOf(time)), pattern);
+
+/** "11 am" or "12:30 pm", of HH:MM. */
+export const formatClock = (clock: string): string =>
+  format(
+    parseISO(`2000-01-01T${clock}`),
+    clock.endsWith(':00') ? 'h aaa' : 'h:mm aaa',
+  );
+
+export const formatInstant = (time: Instant): string =>
+  `${formatDay(time)}, ${formatClock(time.slice(11, 16))}`;
+
+export function formatPeriod({from, to}: Period): string {
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDay(from, sameYear ? 'MMM d' : undefined)} to ${formatDay(to)}`;
+}

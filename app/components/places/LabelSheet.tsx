@@ -1,0 +1,59 @@
+import type {Address} from '@city/contract';
+import {useMutation} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {labelSchema, savePlace} from '../../services/storage/places';
+import {tones} from '../../styles/tokens';
+import {AppText} from '../../ui/AppText';
+import {Button} from '../../ui/Button';
+import {Sheet} from '../../ui/Sheet';
+import {TextField} from '../../ui/TextField';
+
+type Props = {
+  title: string;
+  address: Address;
+  initialLabel: string;
+  onClose(): void;
+};
+
+export function LabelSheet({
+  title,
+  address,
+  initialLabel,
+  onClose,
+}: Props): ReactElement {
+  const [label, setLabel] = useState(initialLabel);
+  const save = useMutation({
+    mutationFn: () => savePlace(address, label),
+    onSuccess: () => onClose(),
+  });
+  const invalid = labelSchema.safeParse(label).error?.issues[0]?.message;
+  const problem =
+    invalid ??
+    (save.isError &&
+      'The place could not be saved. Check that your device has free space.');
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText>{address.label}</AppText>
+      <AppText variant="label">Name</AppText>
+      <TextField
+        label="Name"
+        value={label}
+        onChangeText={setLabel}
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => !invalid && save.mutate()}
+      />
+      {problem ? (
+        <AppText role="alert" color={tones.danger.text}>
+          {problem}
+        </AppText>
+      ) : null}
+      <Button
+        label="Save"
+        disabled={Boolean(invalid)}
+        busy={save.isPending}
+        onPress={save.mutate}
+      />
+    </Sheet>
+  );
+}

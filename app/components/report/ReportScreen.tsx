@@ -1,0 +1,61 @@
+import {SECTION_KINDS, type Address} from '@city/contract';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useEffect, type ReactElement, type RefObject} from 'react';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {placeActivated} from '../../redux/activePlace';
+import {useAppDispatch} from '../../redux/store';
+import {layout} from '../../styles/layout';
+import {colors} from '../../styles/tokens';
+import {Screen} from '../../ui/Screen';
+import {SaveToggle} from '../places/SaveToggle';
+import {ReportTop} from './ReportTop';
+import {SectionCard} from './SectionCard';
+import {SectionChips} from './SectionChips';
+import {useReportRefresh} from './useReportRefresh';
+import {useSectionScroll} from './useSectionScroll';
+
+type Props = StaticScreenProps<{address: Address}>;
+
+export function ReportScreen({route}: Props): ReactElement {
+  const {address} = route.params;
+  const dispatch = useAppDispatch();
+  const {refreshing, refresh} = useReportRefresh(address);
+  const {scroller, origin, cards, current, jumpTo, measure, follow} =
+    useSectionScroll();
+  useEffect(() => {
+    dispatch(placeActivated(address));
+  }, [address, dispatch]);
+  return (
+    <Screen title="Report" actions={<SaveToggle address={address} />}>
+      <ScrollView
+        testID="report"
+        ref={scroller}
+        innerViewRef={origin as RefObject<View>}
+        style={styles.report}
+        stickyHeaderIndices={[1]}
+        scrollEventThrottle={100}
+        onScroll={follow}
+        onContentSizeChange={measure}
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+        }>
+        <ReportTop address={address} onRefresh={refresh} onChoose={jumpTo} />
+        <SectionChips current={current} onChoose={jumpTo} />
+        <View style={layout.page}>
+          {SECTION_KINDS.map(kind => (
+            <View
+              key={kind}
+              collapsable={false}
+              ref={card => {
+                cards[kind] = card;
+              }}>
+              <SectionCard kind={kind} address={address} />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({report: {backgroundColor: colors.ground}});

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, radius, space} from '../../../styles/tokens';
+import {AppText} from '../../../ui/AppText';
+import type {BlockOf} from '../model/blocks';
+import {WEEKDAY_NAMES} from '../model/chartText';
+
+export function WeekStrip({days, text}: BlockOf<'week'>): ReactElement {
+  return (
+    <>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAY_NAMES.map((name, index) => (
+          <AppText
+            key={name}
+            variant="label"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.day, days.includes(index + 1) && styles.marked]}>
+            {name.slice(0, 3)}
+          </AppText>
+        ))}
+      </View>
+      <AppText>{text}</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: {flexDirection: 'row', gap: space.xs},
+  day: {
+    flex: 1,
+    textAlign: 'center',
+    paddingVertical: space.s,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: colors.field,
+  },
+  marked: {backgroundColor: colors.accent, color: colors.title},
+});

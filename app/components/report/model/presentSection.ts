@@ -1,0 +1,106 @@
+import type {Instant, ReportPart, SectionKind} from '@city/contract';
+import {compact} from '../../../common/lists';
+import {formatNumber} from '../../../common/numbers';
+import type {RowView} from './blocks';
+import type {Account, Outcome, Reader} from './presenter';
+import {PRESENTERS} from './presenters';
+import {SECTION_NAMES} from './sectionNames';
+import {
+  describeGaps,
+  sourceLine,
+  sourceNames,
+  type SourceLine,
+} from './sourceLines';
+
+/** A section in words, ready for the screen, the PDF or the text file. */
+export type SectionView = Omit<Account, 'outcome' | 'count' | 'brief'> & {
+  kind: SectionKind;
+  title: string;
+  /** `unchecked`: nothing was found, but a main source failed. */
+  outcome: Outcome | 'unchecked';
+  figure?: string;
+  /** The section in one line that stands alone, naming any main source that is missing. */
+  line: string;
+  gaps: string[];
+  sources: SourceLine[];
+  /** The length of the whole list of records. */
+  total: number;
+  fetchedAt: Instant;
+  sample: boolean;
+};
+
+type Lead = Pick<SectionView, 'outcome' | 'figure' | 'headline' | 'detail'> &
+  Pick<Account, 'brief'>;
+
+/** A failure never reads as a zero, whatever a section's own wording says. */
+function lead(
+  {outcome, count, headline, detail, brief}: Account,
+  incomplete: boolean,
+): Lead {
+  if (incomplete && (outcome !== 'found' || count === 0)) {
+    return {
+      outcome: 'unchecked',
+      headline: 'Could not be checked',
+      detail:
+        'The sources that answered show nothing current, but not all of them answered.',
+    };
+  }
+  const figure =
+    count === undefined
+      ? undefined
+      : `${incomplete ? 'At least ' : ''}${formatNumber(count)}`;
+  return {outcome, figure, headline, detail, brief};
+}
+
+export function presentSection<K extends SectionKind>(
+  kind: K,
+  part: ReportPart<K>,
+  reader: Reader,
+): SectionView {
+  const {sources, total, fetchedAt, sample} = part;
+  const account = PRESENTERS[kind].account(part, reader);
+  const {warning, scope, blocks, notes} = account;
+  const missing = sources.filter(
+    ({main, status, unreadRows}) => main && (status === 'error' || unreadRows),
+  );
+  const {brief, ...top} = lead(account, missing.length > 0);
+  const statement = compact([
+    compact([top.figure, top.headline]).join(' '),
+    brief,
+  ]).join(', ');
+  return {
+    ...top,
+    kind,
+    title: SECTION_NAMES[kind].title,
+    line:
+      missing.length > 0
+        ? `${statement} (missing: ${sourceNames(missing)})`
+        : statement,
+    gaps: describeGaps(sources),
+    sources: sources.map(sourceLine),
+    warning,
+    scope,
+    blocks,
+    notes,
+    total,
+    fetchedAt,
+    sample,
+  };
+}
+
+/** `cut` says how the list was cut, if it was. */
+export function presentList<K extends SectionKind>(
+  kind: K,
+  part: ReportPart<K>,
+  reader: Reader,
+): {rows: RowView[]; cut?: string} {
+  const {order, row} = PRESENTERS[kind];
+  const rows = part.items.map(item => row(item, reader));
+  return {
+    rows,
+    cut:
+      rows.length < part.total
+        ? `The ${formatNumber(rows.length)} ${order} of ${formatNumber(part.total)}`
+        : undefined,
+  };
+}

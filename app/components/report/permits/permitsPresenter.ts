@@ -1,0 +1,8 @@
+import {unpublished} from '../model/phrases';
+import type {Presenter} from '../model/presenter';
+
+export const permitsPresenter: Presenter<'permits'> = {
+  order: 'newest',
+  account: () => unpublished(''),
+  row: ({id, title}) => ({id, title, details: [], tags: []}),
+};

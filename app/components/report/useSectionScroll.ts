@@ -1,0 +1,55 @@
+import {SECTION_KINDS, type SectionKind} from '@city/contract';
+import {useCallback, useRef, useState, type RefObject} from 'react';
+import type {
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
+
+/** The room that the sticky chips take, and a little air. */
+const CHIPS_HEIGHT = 60;
+
+type SectionScroll = {
+  scroller: RefObject<ScrollView | null>;
+  /** The scrolled content, which sections are measured in. */
+  origin: RefObject<View | null>;
+  cards: Partial<Record<SectionKind, View | null>>;
+  current?: SectionKind;
+  jumpTo(kind: SectionKind): void;
+  measure(): void;
+  follow(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+};
+
+export function useSectionScroll(): SectionScroll {
+  const scroller = useRef<ScrollView>(null);
+  const origin = useRef<View>(null);
+  const cards = useRef<SectionScroll['cards']>({}).current;
+  const tops = useRef<Partial<Record<SectionKind, number>>>({}).current;
+  const [current, setCurrent] = useState<SectionKind>();
+
+  // A browser sends no layout event to a card that has only moved, so each is measured.
+  const measure = (): void => {
+    for (const kind of SECTION_KINDS) {
+      if (origin.current) {
+        cards[kind]?.measureLayout(origin.current, (_, top) => {
+          tops[kind] = top - CHIPS_HEIGHT;
+        });
+      }
+    }
+  };
+  const follow: SectionScroll['follow'] = ({nativeEvent}) =>
+    setCurrent(
+      SECTION_KINDS.filter(
+        kind =>
+          (tops[kind] ?? Infinity) <=
+          nativeEvent.contentOffset.y + CHIPS_HEIGHT,
+      ).pop(),
+    );
+  const jumpTo = useCallback(
+    (kind: SectionKind) => scroller.current?.scrollTo({y: tops[kind]}),
+    [tops],
+  );
+
+  return {scroller, origin, cards, current, jumpTo, measure, follow};
+}

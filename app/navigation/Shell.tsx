@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {StatusBar, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {navigationTheme} from '../styles/themes';
+import {colors, COLUMN_WIDTH} from '../styles/tokens';
+import {Button} from '../ui/Button';
+import {EmptyState} from '../ui/EmptyState';
+import {Toaster} from '../ui/Toaster';
+import {Routes} from './Routes';
+import {SampleBanner} from './SampleBanner';
+
+const afterCrash = ({resetErrorBoundary}: FallbackProps): ReactElement => (
+  <EmptyState
+    icon="alert-outline"
+    title="Something went wrong"
+    advice="Your saved places are safe.">
+    <Button label="Start again" onPress={resetErrorBoundary} />
+  </EmptyState>
+);
+
+export function Shell(): ReactElement {
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.column}>
+      <StatusBar barStyle="dark-content" />
+      <SampleBanner />
+      <ErrorBoundary fallbackRender={afterCrash}>
+        <Routes theme={navigationTheme} documentTitle={{enabled: false}} />
+      </ErrorBoundary>
+      <Toaster />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,33 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {HomeScreen} from '../components/home/HomeScreen';
+import {colors, fonts} from '../styles/tokens';
+import {Icon, type IconName} from '../ui/Icon';
+
+const icons = (
+  atRest: IconName,
+  active: IconName,
+): BottomTabNavigationOptions => ({
+  tabBarIcon: ({focused}) => (
+    <Icon
+      name={focused ? active : atRest}
+      size={24}
+      color={focused ? colors.accent : colors.secondary}
+    />
+  ),
+});
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: {
+    headerShown: false,
+    tabBarActiveTintColor: colors.title,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: {fontFamily: fonts.semiBold, fontWeight: 'normal'},
+  },
+  screens: {
+    Home: {screen: HomeScreen, options: icons('home-outline', 'home')},
+  },
+});

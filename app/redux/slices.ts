@@ -1,0 +1,16 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import type {z} from 'zod';
+import {activePlaceSchema, activePlaceSlice} from './activePlace';
+import {settingsSchema, settingsSlice} from './settings';
+
+export const slicesReducer = combineSlices(activePlaceSlice, settingsSlice);
+
+export type AppState = ReturnType<typeof slicesReducer>;
+
+/** Every slice is stored on the device, and read back through its schema. */
+export const SLICE_SCHEMAS: {
+  [Name in keyof AppState]: z.ZodType<AppState[Name]>;
+} = {
+  activePlace: activePlaceSchema,
+  settings: settingsSchema,
+};

@@ -1,0 +1,53 @@
+import type {Provenance} from '@city/contract';
+import type {UseQueryOptions} from '@tanstack/react-query';
+import {SERVER_URL} from '../../config/serverUrl';
+import {readCache, writeCache} from '../storage/cache';
+import {get, isOfflineFailure, type ApiRequest} from './client';
+
+export type Answer<T> = {
+  value: T;
+  expiresAt: number;
+  /** The server could not be reached, so this is the last answer that it gave. */
+  offline: boolean;
+};
+
+export type CachedQuery<T> = UseQueryOptions<Answer<T>>;
+
+type CachedRequest<T> = ApiRequest<T> & {ttlSec: number};
+
+const hasFailedSource = ({sources}: Partial<Provenance>): boolean =>
+  sources?.some(({status}) => status !== 'ok') ?? false;
+
+async function read<T extends object>(
+  request: CachedRequest<T>,
+  acceptStored: boolean,
+): Promise<Answer<T>> {
+  const key = JSON.stringify([SERVER_URL, request.path, request.params]);
+  const stored = await readCache(key, request.schema);
+  if (acceptStored && stored && stored.expiresAt > Date.now()) {
+    return {...stored, offline: false};
+  }
+  try {
+    const {value} = await get(request);
+    // A partial answer is kept for offline use only.
+    const ttlSec = hasFailedSource(value) ? 0 : request.ttlSec;
+    writeCache(key, value, ttlSec);
+    return {value, expiresAt: Date.now() + ttlSec * 1000, offline: false};
+  } catch (error) {
+    if (stored && isOfflineFailure(error)) {
+      return {value: stored.value, expiresAt: 0, offline: true};
+    }
+    throw error;
+  }
+}
+
+/** A request that is answered from the device while that is fresh, or all there is. A refetch asks the server. */
+export const cachedQuery = <T extends object>(
+  request: CachedRequest<T>,
+): CachedQuery<T> => ({
+  queryKey: [request.path, request.params],
+  queryFn: ({client, queryKey}) =>
+    read(request, !client.getQueryData(queryKey)),
+  staleTime: ({state}) =>
+    Math.max((state.data?.expiresAt ?? 0) - state.dataUpdatedAt, 0),
+});

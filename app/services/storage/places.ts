@@ -1,0 +1,88 @@
+import {siteKey, type Address} from '@city/contract';
+import {Q} from '@nozbe/watermelondb';
+import {z} from 'zod';
+import {database} from './database';
+import {PlaceModel} from './models/PlaceModel';
+import {useRows} from './useRows';
+
+export const LABEL_MAX_CHARS = 40;
+
+export const labelSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give this place a name.')
+  .refine(
+    label => [...label].length <= LABEL_MAX_CHARS,
+    `A name can have up to ${LABEL_MAX_CHARS} characters.`,
+  );
+
+export type SavedPlace = {
+  id: string;
+  label: string;
+  address: Address;
+  createdAt: number;
+};
+
+const places = database.get<PlaceModel>(PlaceModel.table);
+const newestFirst = places.query(Q.sortBy('created_at', Q.desc));
+
+const asSavedPlace = ({
+  id,
+  label,
+  address,
+  borough,
+  lat,
+  lon,
+  bbl,
+  bin,
+  createdAt,
+}: PlaceModel): SavedPlace => ({
+  id,
+  label,
+  address: {
+    label: address,
+    borough,
+    lat,
+    lon,
+    bbl: bbl ?? undefined,
+    bin: bin ?? undefined,
+  },
+  createdAt,
+});
+
+/** Nothing until the database has answered. */
+export const useSavedPlaces = (): SavedPlace[] | undefined =>
+  useRows(newestFirst, asSavedPlace);
+
+export const placeAt = (
+  saved: SavedPlace[],
+  address: Address,
+): SavedPlace | undefined =>
+  saved.find(place => siteKey(place.address) === siteKey(address));
+
+/** Saving an address again renames it. */
+export const savePlace = (address: Address, label: string): Promise<void> =>
+  database.write(async () => {
+    const fill = (place: PlaceModel): void => {
+      const {borough, lat, lon, bbl, bin} = address;
+      Object.assign(place, {
+        borough,
+        lat,
+        lon,
+        bbl,
+        bin,
+        address: address.label,
+        label: labelSchema.parse(label),
+      });
+    };
+    const known = placeAt(
+      (await newestFirst.fetch()).map(asSavedPlace),
+      address,
+    );
+    await (known
+      ? (await places.find(known.id)).update(fill)
+      : places.create(fill));
+  });
+
+export const deletePlace = (id: string): Promise<void> =>
+  database.write(async () => (await places.find(id)).destroyPermanently());

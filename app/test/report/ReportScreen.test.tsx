@@ -1,0 +1,85 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {refusal, serve} from '../support/fakeServer';
+import {crimePart, crimes, source} from '../support/fixtures';
+import {openSavedReport, press} from '../support/launchApp';
+
+const crimeRequests = requests =>
+  requests.filter(({path}) => path === '/report/crime');
+
+afterEach(() => jest.useRealTimers());
+
+async function viewOnce(part) {
+  serve({'/report/crime': part});
+  await openSavedReport();
+  await screen.findByTestId('section-crime-ok');
+}
+
+test('a failed section offers Retry, which loads it', async () => {
+  serve({
+    '/report/crime': refusal(
+      504,
+      'source-timeout',
+      'The city took too long to answer.',
+    ),
+  });
+  await openSavedReport();
+  const card = within(await screen.findByTestId('section-crime-error'));
+  serve({'/report/crime': crimePart({count: 42})});
+  fireEvent.press(card.getByText('Retry'));
+  expect(
+    within(await screen.findByTestId('section-crime-ok')).getByText('42'),
+  ).toBeVisible();
+});
+
+test('after a relaunch, a fresh section comes from the device', async () => {
+  await viewOnce(crimePart({count: 42}));
+  const requests = serve({});
+  await openSavedReport();
+  await screen.findByTestId('section-crime-ok');
+  expect(crimeRequests(requests)).toEqual([]);
+});
+
+test('a partial section is asked for again', async () => {
+  await viewOnce(
+    crimePart(
+      {count: 42},
+      {sources: [source('Up'), source('Down', {status: 'error'})]},
+    ),
+  );
+  await viewOnce(crimePart({count: 50}));
+  expect(screen.getByText('50')).toBeVisible();
+});
+
+test('with the server unreachable, an expired section shows under the offline banner', async () => {
+  await viewOnce(crimePart({count: 42}));
+  jest.useFakeTimers({now: Date.now() + 7 * 3600_000, advanceTimers: true});
+  const requests = serve({});
+  await openSavedReport();
+  expect(
+    await screen.findByText('Offline — showing data from Jan 6, 2027, 9:30 am'),
+  ).toBeVisible();
+  expect(
+    within(screen.getByTestId('section-rodents-offline')).getByText(
+      'Not available offline',
+    ),
+  ).toBeVisible();
+  expect(crimeRequests(requests)).toHaveLength(1);
+});
+
+test('a filter counts the records past the first page', async () => {
+  const all = crimes(1155);
+  serve({
+    '/report/crime': ({offset = 0}) =>
+      crimePart({count: 1155}, {items: all.slice(offset, offset + 500)}),
+  });
+  await openSavedReport();
+  await press('See all 1,155: Crime');
+  expect(await screen.findByText(/The 500 newest of 1,155/)).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Filter records'), ' BURGLARY ');
+  expect(await screen.findByText(/11 of 1,155 records/)).toBeVisible();
+});
+
+test('sample data is labelled even if only a report says so', async () => {
+  await viewOnce(crimePart({count: 1}, {sample: true}));
+  expect(await screen.findByText(/^Sample data/)).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import {onlineManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import logger from '@nozbe/watermelondb/utils/common/logger';
+import {stateReplaced, store} from '../../redux/store';
+import {queryClient} from '../../services/api/queryClient';
+import {database} from '../../services/storage/database';
+import {serve} from './fakeServer';
+
+// Native libraries are faked at their edge, one to a file in ../__mocks__.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../config/databaseName', () => ({DATABASE_NAME: ':memory:'}));
+
+logger.silence();
+configure({asyncUtilTimeout: 10_000});
+
+// Timers that wait to collect unused answers would keep Jest alive.
+const {queries, mutations} = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: {...queries, gcTime: Infinity},
+  mutations: {...mutations, gcTime: Infinity},
+});
+
+beforeEach(async () => {
+  serve({});
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  store.dispatch(stateReplaced({}));
+  await AsyncStorage.clear();
+  await database.write(() => database.unsafeResetDatabase());
+});

@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="only light" />
+    <link rel="icon" href="data:," />
+    <title>City Data Explorer</title>
+    <link rel="stylesheet" href="./src/page.css" />
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./src/main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,27 @@
+@font-face {
+  font-family: PublicSans-Regular;
+  src: url('../../assets/fonts/PublicSans-Regular.ttf');
+}
+@font-face {
+  font-family: PublicSans-SemiBold;
+  src: url('../../assets/fonts/PublicSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: PublicSans-Bold;
+  src: url('../../assets/fonts/PublicSans-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+}
