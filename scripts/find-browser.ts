@@ -13,8 +13,9 @@ export const findBrowser = (): string | undefined =>
 
 export const browserOptions = (): LaunchOptions => ({
   executablePath: findBrowser(),
-  // Chromium calls home when it starts; tests talk to loopback only.
   args: [
+    '--font-render-hinting=none',
+    // Chromium calls home when it starts; tests talk to loopback only.
     '--disable-quic',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],

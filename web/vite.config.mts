@@ -20,5 +20,8 @@ export default defineConfig(({mode}) => ({
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
   },
   optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
-  build: {rolldownOptions: {moduleTypes}, chunkSizeWarningLimit: 4000},
+  build: {
+    rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
+    chunkSizeWarningLimit: 4000,
+  },
 }));

@@ -6,7 +6,6 @@ export {expect};
 export const test = base.extend({
   /** The real server on the sample city, shared by the flows that change neither. */
   city: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
     async ({}, provide) => {
       const city = await launch();
       await city.ready();
@@ -17,7 +16,6 @@ export const test = base.extend({
   ],
 
   /** Starts a server and a city that this flow alone may break or add to. */
-  // eslint-disable-next-line no-empty-pattern
   async launchOwn({}, provide) {
     const started = [];
     await provide(async options => {

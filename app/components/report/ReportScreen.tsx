@@ -1,6 +1,6 @@
 import {SECTION_KINDS, type Address} from '@city/contract';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useEffect, type ReactElement, type RefObject} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {placeActivated} from '../../redux/activePlace';
 import {useAppDispatch} from '../../redux/store';
@@ -20,7 +20,7 @@ export function ReportScreen({route}: Props): ReactElement {
   const {address} = route.params;
   const dispatch = useAppDispatch();
   const {refreshing, refresh} = useReportRefresh(address);
-  const {scroller, origin, cards, current, jumpTo, measure, follow} =
+  const {scroller, cards, current, jumpTo, measure, follow} =
     useSectionScroll();
   useEffect(() => {
     dispatch(placeActivated(address));
@@ -30,7 +30,6 @@ export function ReportScreen({route}: Props): ReactElement {
       <ScrollView
         testID="report"
         ref={scroller}
-        innerViewRef={origin as RefObject<View>}
         style={styles.report}
         stickyHeaderIndices={[1]}
         scrollEventThrottle={100}

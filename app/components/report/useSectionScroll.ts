@@ -10,10 +10,11 @@ import type {
 /** The room that the sticky chips take, and a little air. */
 const CHIPS_HEIGHT = 60;
 
+/** Phones and browsers both have this method, but React Native's types leave it out. */
+type Scroller = ScrollView & {getInnerViewRef(): View | null};
+
 type SectionScroll = {
-  scroller: RefObject<ScrollView | null>;
-  /** The scrolled content, which sections are measured in. */
-  origin: RefObject<View | null>;
+  scroller: RefObject<Scroller | null>;
   cards: Partial<Record<SectionKind, View | null>>;
   current?: SectionKind;
   jumpTo(kind: SectionKind): void;
@@ -22,17 +23,17 @@ type SectionScroll = {
 };
 
 export function useSectionScroll(): SectionScroll {
-  const scroller = useRef<ScrollView>(null);
-  const origin = useRef<View>(null);
+  const scroller = useRef<Scroller>(null);
   const cards = useRef<SectionScroll['cards']>({}).current;
   const tops = useRef<Partial<Record<SectionKind, number>>>({}).current;
   const [current, setCurrent] = useState<SectionKind>();
 
   // A browser sends no layout event to a card that has only moved, so each is measured.
   const measure = (): void => {
+    const content = scroller.current?.getInnerViewRef();
     for (const kind of SECTION_KINDS) {
-      if (origin.current) {
-        cards[kind]?.measureLayout(origin.current, (_, top) => {
+      if (content) {
+        cards[kind]?.measureLayout(content, (_, top) => {
           tops[kind] = top - CHIPS_HEIGHT;
         });
       }
@@ -51,5 +52,5 @@ export function useSectionScroll(): SectionScroll {
     [tops],
   );
 
-  return {scroller, origin, cards, current, jumpTo, measure, follow};
+  return {scroller, cards, current, jumpTo, measure, follow};
 }

@@ -1,12 +1,11 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {passHours} from '../support/clock';
 import {refusal, serve} from '../support/fakeServer';
 import {crimePart, crimes, source} from '../support/fixtures';
 import {openSavedReport, press} from '../support/launchApp';
 
 const crimeRequests = requests =>
   requests.filter(({path}) => path === '/report/crime');
-
-afterEach(() => jest.useRealTimers());
 
 async function viewOnce(part) {
   serve({'/report/crime': part});
@@ -52,7 +51,7 @@ test('a partial section is asked for again', async () => {
 
 test('with the server unreachable, an expired section shows under the offline banner', async () => {
   await viewOnce(crimePart({count: 42}));
-  jest.useFakeTimers({now: Date.now() + 7 * 3600_000, advanceTimers: true});
+  passHours(7);
   const requests = serve({});
   await openSavedReport();
   expect(

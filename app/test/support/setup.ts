@@ -1,7 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import logger from '@nozbe/watermelondb/utils/common/logger';
 import {stateReplaced, store} from '../../redux/store';
 import {queryClient} from '../../services/api/queryClient';
 import {database} from '../../services/storage/database';
@@ -14,7 +13,8 @@ jest.mock(
 );
 jest.mock('../../config/databaseName', () => ({DATABASE_NAME: ':memory:'}));
 
-logger.silence();
+jest.mock('@nozbe/watermelondb/utils/common/logger');
+
 configure({asyncUtilTimeout: 10_000});
 
 // Timers that wait to collect unused answers would keep Jest alive.

@@ -184,18 +184,16 @@ export class Inquiry {
   /** Ends the request with 502 or 504 if every main source that was asked has failed. */
   provenance(mainSources: SourceInfo[]): Provenance {
     const {entries} = this.ledger;
-    const sources = entries
-      .map(entry =>
-        this.statusOf(
-          entry,
-          mainSources.some(({id}) => id === entry.source.id),
-        ),
-      )
-      .sort(
-        (a, b) =>
-          Number(b.main) - Number(a.main) || compareText(a.name, b.name),
-      );
-    const main = sources.filter(source => source.main);
+    const isMain = ({source}: Entry): boolean =>
+      mainSources.some(({id}) => id === source.id);
+    const main = mainSources
+      .flatMap(({id}) => entries.filter(({source}) => source.id === id))
+      .map(entry => this.statusOf(entry, true));
+    const extra = entries
+      .filter(entry => !isMain(entry))
+      .map(entry => this.statusOf(entry, false))
+      .sort((a, b) => compareText(a.name, b.name));
+    const sources = [...main, ...extra];
     if (main.length > 0 && main.every(({status}) => status === 'error')) {
       throw this.ledger.unavailable();
     }
