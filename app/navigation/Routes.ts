@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {BrowserScreen} from '../components/browser/BrowserScreen';
+import {PaywallScreen} from '../components/paywall/PaywallScreen';
 import {RecordsScreen} from '../components/report/records/RecordsScreen';
 import {ReportScreen} from '../components/report/ReportScreen';
 import {SearchScreen} from '../components/search/SearchScreen';
@@ -17,6 +18,7 @@ const stack = createNativeStackNavigator({
     Report: ReportScreen,
     Records: RecordsScreen,
     Browser: BrowserScreen,
+    Paywall: PaywallScreen,
   },
 });
 

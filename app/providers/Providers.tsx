@@ -4,6 +4,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {followEntitlement} from '../redux/pro';
 import {restoreState, store} from '../redux/store';
 import {queryClient} from '../services/api/queryClient';
 import {followConnectivity} from '../services/connectivity';
@@ -17,6 +18,7 @@ export function Providers({children}: Props): ReactElement {
     followConnectivity();
     restoreState().then(() => setRestored(true));
   }, []);
+  useEffect(() => (restored ? followEntitlement() : undefined), [restored]);
   return (
     <StoreProvider store={store}>
       <QueryClientProvider client={queryClient}>

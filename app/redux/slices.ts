@@ -1,9 +1,15 @@
 import {combineSlices} from '@reduxjs/toolkit';
 import type {z} from 'zod';
+import {entitlementSchema} from '../services/billing/entitlement';
 import {activePlaceSchema, activePlaceSlice} from './activePlace';
+import {entitlementSlice} from './entitlement';
 import {settingsSchema, settingsSlice} from './settings';
 
-export const slicesReducer = combineSlices(activePlaceSlice, settingsSlice);
+export const slicesReducer = combineSlices(
+  activePlaceSlice,
+  entitlementSlice,
+  settingsSlice,
+);
 
 export type AppState = ReturnType<typeof slicesReducer>;
 
@@ -12,5 +18,6 @@ export const SLICE_SCHEMAS: {
   [Name in keyof AppState]: z.ZodType<AppState[Name]>;
 } = {
   activePlace: activePlaceSchema,
+  entitlement: entitlementSchema,
   settings: settingsSchema,
 };
