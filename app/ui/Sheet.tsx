@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -18,8 +19,11 @@ type Props = {
 /** The app's one bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({title, onClose, footer, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
+  // A modal would cover a screen opened from it, such as the Paywall.
+  const focused = useIsFocused();
   return (
     <Modal
+      visible={focused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
