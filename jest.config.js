@@ -5,7 +5,7 @@ module.exports = {
   testTimeout: 60_000,
   setupFilesAfterEnv: ['<rootDir>/app/test/support/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr.pogodin|immer|react-redux|react-error-boundary))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr.pogodin|immer|p-timeout|react-redux|react-error-boundary))',
   ],
   moduleNameMapper: {
     '\\.ttf$': '<rootDir>/app/test/support/emptyAsset.js',
