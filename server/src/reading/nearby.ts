@@ -8,12 +8,12 @@ export type Nearby<R> = {row: R; distanceM: number};
 /** How far off a shoreline-clipped outline a pier may lie. */
 const SHORE_M = 400;
 
-function inReach<D extends Placed>(
-  dataset: D,
-  rows: Row<D>[],
+export function inReach<R extends object>(
+  dataset: Placed,
+  rows: R[],
   centre: Point,
   radiusM: number,
-): Nearby<Row<D>>[] {
+): Nearby<R>[] {
   return rows
     .map(row => {
       const shape = dataset.position.shapeOf(row);
