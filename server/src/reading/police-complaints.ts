@@ -6,13 +6,23 @@ import {
   crimeRecord,
   crimeThisYear,
 } from '../datasets/crime.source.ts';
+import type {Span} from '../sources/dataset.ts';
 import type {Inquiry} from './inquiry.ts';
 import {rowsNear} from './nearby.ts';
 
 export const CRIME_DATASETS = [crimeThisYear, crimeHistoric];
 
-/** Complaints from both police datasets, and the stretches of days for which they are complete. */
-export type PoliceComplaints = {records: CrimeRecord[]; published: Period[]};
+/** Complaints from both police datasets. */
+type PoliceComplaints = {
+  records: CrimeRecord[];
+  /** The stretches of days for which they are complete. */
+  published: Period[];
+  /** The last day that a dataset which failed might have covered. */
+  failedThrough?: Day;
+};
+
+export const stretchesOf = ({first, last}: Span): Period[] =>
+  first && last ? [{from: first, to: last}] : [];
 
 /** Whether the stretches leave no day of the period out. */
 export function isCovered(period: Period, stretches: Period[]): boolean {
@@ -33,29 +43,33 @@ export async function complaintsNear(
   around: {centre: Point; radiusM: number; period: Period},
 ): Promise<PoliceComplaints> {
   const parts = await Promise.all(
-    CRIME_DATASETS.map(async (dataset): Promise<PoliceComplaints> => {
+    CRIME_DATASETS.map(async dataset => {
       const [span, near] = await Promise.all([
         inquiry.span(dataset),
         rowsNear(inquiry, dataset, around),
       ]);
-      if (!near || !span?.first || !span.last) {
-        return {records: [], published: []};
-      }
-      return {
-        records: near.map(({row, distanceM}) => ({
-          ...crimeRecord(dataset.id, row),
-          distanceM,
-        })),
-        published: [{from: span.first, to: span.last}],
-      };
+      return (
+        span &&
+        near && {
+          records: near.map(({row, distanceM}) => ({
+            ...crimeRecord(dataset.id, row),
+            distanceM,
+          })),
+          published: stretchesOf(span),
+        }
+      );
     }),
   );
+  const [thisYear, historic] = parts;
+  const handover = thisYear?.published[0]?.from;
+  const lastInDoubt = handover ? addDays(handover, -1) : around.period.to;
   return {
     records: uniqueBy(
-      parts.flatMap(part => part.records),
+      parts.flatMap(part => part?.records ?? []),
       record => record.id,
     ).sort(newestFirst),
-    published: parts.flatMap(part => part.published),
+    published: parts.flatMap(part => part?.published ?? []),
+    failedThrough: thisYear && historic ? undefined : lastInDoubt,
   };
 }
 

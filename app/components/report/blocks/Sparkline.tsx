@@ -1,17 +1,35 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Line, Path} from 'react-native-svg';
+import Svg, {Circle, Line, Path, Rect, Text} from 'react-native-svg';
 import {layout} from '../../../styles/layout';
-import {colors} from '../../../styles/tokens';
+import {colors, fonts} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import type {BlockOf} from '../model/blocks';
 import {valuesInWords} from '../model/chartText';
-import {sparklineShape} from '../model/sparkline';
+import {
+  SPARKLINE,
+  sparklineShape,
+  type SparklineShape,
+} from '../model/sparkline';
 
-const [WIDTH, HEIGHT] = [320, 56];
+const {width, height, fontSize} = SPARKLINE;
+
+const written = (
+  captions: SparklineShape['labels'],
+  fontFamily: string,
+  fill: string,
+): ReactElement[] =>
+  captions.map(({x, y, text}) => (
+    <Text
+      key={`${x},${y}`}
+      textAnchor="middle"
+      {...{x, y, fontFamily, fontSize, fill}}>
+      {text}
+    </Text>
+  ));
 
 export function Sparkline({points, text}: BlockOf<'sparkline'>): ReactElement {
-  const {path, dots, baseline} = sparklineShape(points, WIDTH, HEIGHT);
+  const {path, dots, baseline, values, labels, gaps} = sparklineShape(points);
   return (
     <View style={layout.tight}>
       <View
@@ -19,10 +37,19 @@ export function Sparkline({points, text}: BlockOf<'sparkline'>): ReactElement {
         role="img"
         aria-label={valuesInWords(points)}
         style={styles.plot}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          {gaps.map(gap => (
+            <Rect
+              key={gap.x}
+              x={gap.x}
+              width={gap.width}
+              height={baseline}
+              fill={colors.field}
+            />
+          ))}
           <Line
             x1={0}
-            x2={WIDTH}
+            x2={width}
             y1={baseline}
             y2={baseline}
             stroke={colors.outline}
@@ -31,6 +58,8 @@ export function Sparkline({points, text}: BlockOf<'sparkline'>): ReactElement {
           {dots.map(({x, y}) => (
             <Circle key={x} cx={x} cy={y} r={3} fill={colors.accent} />
           ))}
+          {written(values, fonts.semiBold, colors.title)}
+          {written(labels, fonts.regular, colors.secondary)}
         </Svg>
       </View>
       <AppText>{text}</AppText>
@@ -38,4 +67,4 @@ export function Sparkline({points, text}: BlockOf<'sparkline'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({plot: {aspectRatio: WIDTH / HEIGHT}});
+const styles = StyleSheet.create({plot: {aspectRatio: width / height}});

@@ -20,8 +20,8 @@ export type RowView = {
 
 export type Quantity = {label: string; value: number; tone?: Tone};
 
-/** `null` is a gap: not published, or not known. */
-export type SeriesPoint = {label: string; value: number | null};
+/** `null` is a gap, and `gap` says in a word or two which kind. */
+export type SeriesPoint = {label: string; value: number | null; gap?: string};
 
 /** The pieces that a section is made of. The screen, the PDF and the text file each draw all of them. */
 export type Block = {heading?: string} & (

@@ -15,7 +15,7 @@ export const WEEKDAY_NAMES = [
 export const valuesInWords = (points: SeriesPoint[]): string =>
   points
     .map(
-      ({label, value}) =>
-        `${label}: ${value === null ? 'no data' : formatNumber(value)}`,
+      ({label, value, gap = 'no data'}) =>
+        `${label}: ${value === null ? gap : formatNumber(value)}`,
     )
     .join('; ');

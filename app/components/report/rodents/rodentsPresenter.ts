@@ -1,8 +1,115 @@
-import {unpublished} from '../model/phrases';
-import type {Presenter} from '../model/presenter';
+import {
+  RADIUS_M,
+  WINDOW_DAYS,
+  type ReportPart,
+  type Tally,
+  type VisitRecord,
+} from '@city/contract';
+import {formatDay} from '../../../common/dates';
+import {compact} from '../../../common/lists';
+import {counted, formatNumber} from '../../../common/numbers';
+import type {Block} from '../model/blocks';
+import {matchScope} from '../model/matchScope';
+import {
+  areaScope,
+  NO_RECORDS,
+  previewRows,
+  unpublished,
+  within,
+} from '../model/phrases';
+import type {Presenter, Reader} from '../model/presenter';
+import {verdict} from './buildingHistory';
+import {resultShares, visitRow} from './visitRow';
+
+type Part = ReportPart<'rodents'>;
+
+const NOTES = [
+  'The Health Department inspects after a complaint, and block by block in some neighborhoods. A building with no inspection may still have rats.',
+  'A property fails for rats when the inspector sees rats or their burrows, droppings or tracks. It can also fail for garbage, clutter or mice.',
+  'A treatment is a visit to put down bait, check on it, seal holes or clean up. It is not an inspection.',
+  'A building’s history has no age limit. The count for the area includes the building’s own recent visits.',
+];
+
+function visitBlocks(
+  intro: {heading: string; text: string},
+  byResult: Tally,
+  visits: VisitRecord[],
+  reader: Reader,
+): Block[] {
+  return compact<Block>([
+    {type: 'text', ...intro},
+    byResult.length > 0 && {type: 'shares', shares: resultShares(byResult)},
+    previewRows('', visits, visit => visitRow(visit, reader)),
+  ]);
+}
+
+function ownBlocks({building, items}: Part, reader: Reader): Block[] {
+  if (!building?.count) {
+    return [];
+  }
+  const {match, count, byResult, firstVisitAt} = building;
+  const since =
+    firstVisitAt && count > 1
+      ? ` since ${formatDay(firstVisitAt, 'MMMM yyyy')}`
+      : '';
+  return visitBlocks(
+    {
+      heading: matchScope(match, reader),
+      text: `${counted(count, 'visit')} on record${since}.`,
+    },
+    byResult,
+    items.filter(({atBuilding}) => atBuilding),
+    reader,
+  );
+}
+
+const nearbyBlocks = ({summary, items}: Part, reader: Reader): Block[] =>
+  visitBlocks(
+    {
+      heading: 'Nearby',
+      text:
+        summary.count > 0
+          ? `${counted(summary.count, 'visit')} ${within(RADIUS_M.block, reader)} in ${WINDOW_DAYS} days.`
+          : `${NO_RECORDS}.`,
+    },
+    summary.byResult,
+    items.filter(({atBuilding}) => !atBuilding),
+    reader,
+  );
 
 export const rodentsPresenter: Presenter<'rodents'> = {
-  order: 'newest',
-  account: () => unpublished(''),
-  row: ({id, title}) => ({id, title, details: [], tags: []}),
+  order: 'closest and newest',
+  row: visitRow,
+  account(part, reader) {
+    const {period, summary, building} = part;
+    const scope = areaScope(RADIUS_M.block, reader, period);
+    if (!period) {
+      return unpublished(scope);
+    }
+    const {headline, detail} = verdict(building, reader);
+    const common = {scope, notes: NOTES};
+    if (summary.count === 0 && building?.count === 0) {
+      return {
+        ...common,
+        outcome: 'none',
+        headline: NO_RECORDS,
+        detail: `${headline}, in any year. ${detail}`,
+        brief: 'and no inspection of this address on record',
+        blocks: [],
+      };
+    }
+    const inspectedAt = building?.lastInspection?.date;
+    return {
+      ...common,
+      outcome: 'found',
+      headline,
+      detail,
+      brief: compact([
+        inspectedAt && `on ${formatDay(inspectedAt)}`,
+        summary.count > 0 &&
+          `${formatNumber(summary.failedForRats)} of ${counted(summary.count, 'visit')} nearby found rats in ${WINDOW_DAYS} days`,
+      ]).join('; '),
+      blocks: [...ownBlocks(part, reader), ...nearbyBlocks(part, reader)],
+    };
+  },
 };
