@@ -23,3 +23,19 @@ export const streetLine = (label: string): string =>
 export const NO_MATCH_HEADER = 'x-no-match';
 export const noMatchSchema = z.enum(['outside-city', 'not-found']);
 export type NoMatch = z.infer<typeof noMatchSchema>;
+
+/** Comes with `not-found` when the text is only part of an address. */
+export const MISSING_PART_HEADER = 'x-missing-part';
+export const missingPartSchema = z.enum(['house-number', 'street']);
+export type MissingPart = z.infer<typeof missingPartSchema>;
+
+export const geocodeQuerySchema = z.object({
+  q: z
+    .string('is required')
+    .trim()
+    .min(1, 'is required')
+    .max(SEARCH_MAX_CHARS, `must be at most ${SEARCH_MAX_CHARS} characters`),
+});
+
+/** The error code of a reverse look-up with no address within `RADIUS_M.block`. */
+export const NO_ADDRESS_NEARBY = 'no-address-nearby';

@@ -1,29 +1,44 @@
-import {OUTSIDE_CITY_MESSAGE, streetLine, type NoMatch} from '@city/contract';
-import {useNavigation} from '@react-navigation/native';
+import {OUTSIDE_CITY_MESSAGE, SEARCH_MAX_CHARS} from '@city/contract';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import type {EmptyReason} from '../../services/api/geocode';
 import {EmptyState} from '../../ui/EmptyState';
-import {ListRow} from '../../ui/ListRow';
+import type {IconName} from '../../ui/Icon';
 import {Notice} from '../../ui/Notice';
 import {Skeleton} from '../../ui/Skeleton';
+import {Suggestions} from './Suggestions';
 import type {SearchState} from './useSearch';
 
-const NO_MATCH: Record<NoMatch, {title: string; advice: string}> = {
+const NO_MATCH: Record<
+  EmptyReason,
+  {icon: IconName; title: string; advice: string}
+> = {
   'outside-city': {
+    icon: 'map-marker-off-outline',
     title: OUTSIDE_CITY_MESSAGE,
     advice:
       'Try one in Manhattan, the Bronx, Brooklyn, Queens or Staten Island.',
   },
   'not-found': {
+    icon: 'map-marker-question-outline',
     title: 'The city lists no such address',
     advice: 'Check the house number and the street name.',
+  },
+  'house-number': {
+    icon: 'home-search-outline',
+    title: 'Start with a house number',
+    advice:
+      'A report is about one building, so a street, corner or landmark is not enough.',
+  },
+  street: {
+    icon: 'home-search-outline',
+    title: 'Now add the street',
+    advice: 'Its first few letters are enough.',
   },
 };
 
 type Props = {search: SearchState};
 
 export function SearchOutcome({search}: Props): ReactElement | null {
-  const navigation = useNavigation();
   switch (search.status) {
     case 'idle':
       return null;
@@ -53,28 +68,15 @@ export function SearchOutcome({search}: Props): ReactElement | null {
         />
       );
     case 'no-match':
+      return <EmptyState {...NO_MATCH[search.reason]} />;
+    case 'too-long':
       return (
-        <EmptyState
-          icon="map-marker-off-outline"
-          {...NO_MATCH[search.reason]}
+        <Notice
+          tone="caution"
+          text={`That is too long for an address. Shorten it to ${SEARCH_MAX_CHARS} characters or fewer.`}
         />
       );
     case 'found':
-      return (
-        <View testID="suggestions">
-          {search.addresses.map((address, index) => {
-            const street = streetLine(address.label);
-            return (
-              <ListRow
-                key={index}
-                icon="map-marker-outline"
-                title={street}
-                subtitle={address.label.slice(street.length + 2)}
-                onPress={() => navigation.navigate('Report', {address})}
-              />
-            );
-          })}
-        </View>
-      );
+      return <Suggestions addresses={search.addresses} />;
   }
 }

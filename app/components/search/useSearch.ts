@@ -1,16 +1,16 @@
-import {SEARCH_MIN_CHARS, type Address, type NoMatch} from '@city/contract';
+import {SEARCH_MAX_CHARS, SEARCH_MIN_CHARS, type Address} from '@city/contract';
 import {useQuery} from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
 import {isOfflineFailure} from '../../services/api/client';
-import {findAddresses} from '../../services/api/geocode';
+import {findAddresses, type EmptyReason} from '../../services/api/geocode';
 import {useOnline} from '../../services/useOnline';
 
 const DEBOUNCE_MS = 400;
 
 export type SearchState =
-  | {status: 'idle' | 'searching' | 'offline'}
+  | {status: 'idle' | 'searching' | 'offline' | 'too-long'}
   | {status: 'found'; addresses: Address[]}
-  | {status: 'no-match'; reason: NoMatch}
+  | {status: 'no-match'; reason: EmptyReason}
   | {status: 'failed'; message: string; retry(): void};
 
 /** Each text has its own query, so a late reply never replaces a newer one. */
@@ -19,13 +19,17 @@ export function useSearch(typed: string): SearchState {
   const text = typed.trim();
   const [settled] = useDebounce(text, DEBOUNCE_MS);
   const longEnough = text.length >= SEARCH_MIN_CHARS;
+  const tooLong = text.length > SEARCH_MAX_CHARS;
   const {data, error, isFetching, refetch} = useQuery({
     queryKey: ['addresses', text],
     queryFn: ({signal}) => findAddresses(text, signal),
-    enabled: online && longEnough && text === settled,
+    enabled: online && longEnough && !tooLong && text === settled,
   });
   if (!online) {
     return {status: 'offline'};
+  }
+  if (tooLong) {
+    return {status: 'too-long'};
   }
   if (data) {
     const {addresses, noMatch = 'not-found'} = data;

@@ -1,4 +1,6 @@
 import {Module} from '@nestjs/common';
+import {GeocodeController} from './geocode.controller.ts';
+import {GeocodeService} from './geocode.service.ts';
 
-@Module({})
+@Module({controllers: [GeocodeController], providers: [GeocodeService]})
 export class GeocodeModule {}

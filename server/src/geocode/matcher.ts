@@ -1,0 +1,104 @@
+import type {Address} from '@city/contract';
+import {
+  entriesSpanning,
+  streetsOf,
+  type Book,
+  type Entry,
+} from './index/book.ts';
+import {rank, type Candidate} from './ranking.ts';
+import {rangeHolds} from './text/house-number.ts';
+import {
+  FIT,
+  fitAsTyped,
+  fitWithSlip,
+  type Fitter,
+} from './text/street-match.ts';
+import type {Parse} from './text/typed-address.ts';
+
+/** The streets of one book that fit one parse. */
+type Lead = {
+  parse: Parse;
+  book: Book;
+  bookRank: number;
+  fits: Map<number, number>;
+  /** Whether the words are the name of a street in the typed borough. */
+  namesAStreet: boolean;
+};
+
+function findLeads(
+  books: Book[],
+  parses: Parse[],
+  fitterOf: (parse: Parse) => Fitter,
+): Lead[] {
+  return parses.flatMap(parse => {
+    const fitOf = fitterOf(parse);
+    const {boroughs} = parse.locality;
+    return books.map((book, bookRank) => {
+      const lead: Lead = {
+        parse,
+        book,
+        bookRank,
+        fits: new Map(),
+        namesAStreet: false,
+      };
+      for (const street of streetsOf(book)) {
+        const fit = fitOf(street);
+        if (fit !== undefined) {
+          lead.fits.set(street.id, fit);
+          lead.namesAStreet ||=
+            fit <= FIT.shortened &&
+            (boroughs.length === 0 || boroughs.includes(street.borough));
+        }
+      }
+      return lead;
+    });
+  });
+}
+
+function follow({parse, book, bookRank, fits}: Lead): Candidate[] {
+  const {
+    number,
+    locality: {onlyZips},
+  } = parse;
+  const spanning = (value: number): Entry[] =>
+    entriesSpanning(book, [...fits.keys()], value).filter(
+      ({zip}) => onlyZips?.includes(zip ?? '') ?? true,
+    );
+  const reaches = (entry: Entry, value: number): boolean =>
+    spanning(value).some(
+      end => end.bin === entry.bin && rangeHolds(end, {value, suffix: ''}),
+    );
+
+  const entries = spanning(number.value);
+  const holding = entries.filter(
+    entry =>
+      rangeHolds(entry, number) &&
+      (!number.through || reaches(entry, number.through)),
+  );
+  // 12A and 12 Rear are offered under 12, but never in its place.
+  const annexes = entries.filter(
+    entry =>
+      !number.suffix &&
+      entry.lowSuffix &&
+      !entry.garage &&
+      entry.low === number.value &&
+      holding.some(({streetId}) => streetId === entry.streetId),
+  );
+  return [...holding, ...annexes].map((entry, index) => ({
+    entry,
+    parse,
+    bookRank,
+    fit: fits.get(entry.streetId) ?? FIT.slip,
+    annex: index >= holding.length,
+  }));
+}
+
+/** The addresses that the text may mean, best first. Earlier books are trusted more. */
+export function matchAddresses(books: Book[], parses: Parse[]): Address[] {
+  const leads = findLeads(books, parses, fitAsTyped);
+  // Bond Street exists, so a number that it lacks is never looked for on Pond Street.
+  if (!leads.some(({namesAStreet}) => namesAStreet)) {
+    leads.push(...findLeads(books, parses, fitWithSlip));
+  }
+  return rank(leads.filter(({fits}) => fits.size > 0).flatMap(follow));
+}
