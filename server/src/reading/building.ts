@@ -24,7 +24,7 @@ export type Building = {
   around?: Point;
 };
 
-type AboutBuildings = Dataset & Required<Pick<Dataset, 'building'>>;
+export type AboutBuildings = Dataset & Required<Pick<Dataset, 'building'>>;
 
 const distinct = (values: (string | undefined)[]): string[] =>
   [...new Set(values)].filter(value => value !== undefined).sort();

@@ -1,10 +1,40 @@
-import {Refusal} from '../../common/refusal.ts';
+import {findBuilding} from '../../reading/building.ts';
+import {lotOf} from '../../reading/lot.ts';
+import {
+  VIOLATION_DATASETS,
+  violationsOf,
+} from '../../reading/violation-records.ts';
 import type {PartBuilder} from '../part-builder.ts';
+import {historyOf} from './history.ts';
+import {isEmpty} from './known-span.ts';
+import {isPublicHousing} from './public-housing.ts';
+import {summarize} from './summary.ts';
 
 export const violations: PartBuilder<'violations'> = {
-  mainSources: [],
-  build: () =>
-    Promise.reject(
-      new Refusal(501, 'not-built', 'This section is not built yet.'),
-    ),
+  mainSources: VIOLATION_DATASETS,
+
+  async build(inquiry, site) {
+    const askedLot = lotOf(inquiry, site);
+    const building = inquiry.need(await findBuilding(inquiry, site));
+    const [items, history, lot] = await Promise.all([
+      violationsOf(inquiry, building),
+      historyOf(inquiry, building),
+      askedLot,
+    ]);
+    return {
+      items,
+      summary: summarize(items, inquiry.today),
+      match: building.match,
+      homes: (lot?.buildings === 1 && lot.homes) || undefined,
+      unpublished: VIOLATION_DATASETS.filter(
+        dataset =>
+          isEmpty(inquiry, dataset) &&
+          !items.some(({datasetId}) => datasetId === dataset.id),
+      ).map(({name}) => name),
+      history: {
+        ...history,
+        isPublicHousing: isPublicHousing(lot, history.publicHousingViolations),
+      },
+    };
+  },
 };
