@@ -1,5 +1,6 @@
 import type {Box, Point} from '@city/contract';
 import {bbox} from '@turf/bbox';
+import {bboxClip} from '@turf/bbox-clip';
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {circle} from '@turf/circle';
 import {distance} from '@turf/distance';
@@ -34,6 +35,21 @@ export const boxesOverlap = (a: Box, b: Box): boolean =>
 export const shapeHolds = (shape: Shape, point: Point): boolean =>
   shape.type === 'MultiPolygon' &&
   booleanPointInPolygon(position(point), shape);
+
+/** The part of an outline that lies in a box, if any. Other shapes are left whole. */
+export function cropped(
+  shape: Shape,
+  {west, south, east, north}: Box,
+): Shape | undefined {
+  if (shape.type !== 'MultiPolygon') {
+    return shape;
+  }
+  const {geometry} = bboxClip(shape, [west, south, east, north]);
+  const coordinates = (geometry as GeoJson.MultiPolygon).coordinates.filter(
+    rings => rings.length > 0,
+  );
+  return coordinates.length > 0 ? {...shape, coordinates} : undefined;
+}
 
 /** Zero for a point inside the shape. */
 export function metresToShape(from: Point, shape: Shape): number {

@@ -36,7 +36,7 @@ const ORDINAL_ENDINGS: Record<string, string> = {
   few: 'rd',
 };
 const ordinals = new Intl.PluralRules('en-US', {type: 'ordinal'});
-const ordinal = (number: number): string =>
+export const ordinal = (number: number): string =>
   number + (ORDINAL_ENDINGS[ordinals.select(number)] ?? 'th');
 
 /** The S of "AVE S" and "THOMAS S BOYLAND ST" is not South, nor a leading DR a Drive. */

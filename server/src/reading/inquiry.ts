@@ -138,14 +138,22 @@ export class Inquiry {
     lookup: Lookup = {},
   ): Promise<Row<D>[] | undefined> {
     const query = asQuery(dataset, lookup);
-    const copied =
+    return this.lookUpCopy(dataset, lookup) ?? this.rows(dataset, query);
+  }
+
+  /** For an extra that no request should wait for: nothing while its copy is not there. */
+  lookUpCopy<D extends Dataset>(
+    dataset: D,
+    lookup: Lookup = {},
+  ): Row<D>[] | undefined {
+    return (
       dataset.copy &&
       this.copied(
         dataset,
         planOf(dataset),
         ({db}) => copiedRows(db, lookup) as Row<D>[],
-      );
-    return copied ?? this.rows(dataset, query);
+      )
+    );
   }
 
   /** Nothing while the copy is not there, which is not noted as a failure. */

@@ -1,5 +1,10 @@
 import type {Period, Point} from '@city/contract';
-import {boxAround, metresToShape, shapeHolds} from '../common/geometry.ts';
+import {
+  boxAround,
+  cropped,
+  metresToShape,
+  shapeHolds,
+} from '../common/geometry.ts';
 import type {Placed, Row} from '../sources/dataset.ts';
 import type {Inquiry} from './inquiry.ts';
 
@@ -14,9 +19,12 @@ export function inReach<R extends object>(
   centre: Point,
   radiusM: number,
 ): Nearby<R>[] {
+  const box = boxAround(centre, radiusM);
   return rows
     .map(row => {
-      const shape = dataset.position.shapeOf(row);
+      const whole = dataset.position.shapeOf(row);
+      // A shoreline has thousands of points, and measuring to each is slow.
+      const shape = whole && cropped(whole, box);
       return {row, distanceM: shape ? metresToShape(centre, shape) : Infinity};
     })
     .filter(({distanceM}) => distanceM <= radiusM)
