@@ -7,6 +7,7 @@ import {PRESENTERS} from './presenters';
 import {SECTION_NAMES} from './sectionNames';
 import {
   describeGaps,
+  missingSources,
   sourceLine,
   sourceNames,
   type SourceLine,
@@ -60,9 +61,7 @@ export function presentSection<K extends SectionKind>(
   const {sources, total, fetchedAt, sample} = part;
   const account = PRESENTERS[kind].account(part, reader);
   const {warning, scope, blocks, notes} = account;
-  const missing = sources.filter(
-    ({main, status, unreadRows}) => main && (status === 'error' || unreadRows),
-  );
+  const missing = missingSources(sources);
   const {brief, ...top} = lead(account, missing.length > 0);
   const statement = compact([
     compact([top.figure, top.headline]).join(' '),

@@ -31,6 +31,12 @@ export const sourceLine = (source: SourceStatus): SourceLine => ({
 export const failedSources = (sources: SourceStatus[]): SourceStatus[] =>
   sources.filter(({status}) => status === 'error');
 
+/** The main sources that make a count a lower limit. */
+export const missingSources = (sources: SourceStatus[]): SourceStatus[] =>
+  sources.filter(
+    ({main, status, unreadRows}) => main && (status === 'error' || unreadRows),
+  );
+
 export const sourceNames = (sources: SourceStatus[]): string =>
   sources.map(({name}) => name).join('; ');
 
