@@ -4,21 +4,37 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {BrowserScreen} from '../components/browser/BrowserScreen';
+import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {PaywallScreen} from '../components/paywall/PaywallScreen';
 import {RecordsScreen} from '../components/report/records/RecordsScreen';
 import {ReportScreen} from '../components/report/ReportScreen';
 import {SearchScreen} from '../components/search/SearchScreen';
+import {SettingsScreen} from '../components/settings/SettingsScreen';
+import {SourcesScreen} from '../components/settings/SourcesScreen';
+import {useAppSelector} from '../redux/store';
 import {Tabs} from './Tabs';
+
+const useOnboarded = (): boolean =>
+  useAppSelector(({settings}) => settings.onboarded);
+const useFirstLaunch = (): boolean => !useOnboarded();
 
 const stack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
-  screens: {
-    Tabs,
-    Search: SearchScreen,
-    Report: ReportScreen,
-    Records: RecordsScreen,
-    Browser: BrowserScreen,
-    Paywall: PaywallScreen,
+  groups: {
+    firstLaunch: {if: useFirstLaunch, screens: {Onboarding: OnboardingScreen}},
+    onboarded: {
+      if: useOnboarded,
+      screens: {
+        Tabs,
+        Search: SearchScreen,
+        Report: ReportScreen,
+        Records: RecordsScreen,
+        Browser: BrowserScreen,
+        Paywall: PaywallScreen,
+        Settings: SettingsScreen,
+        Sources: SourcesScreen,
+      },
+    },
   },
 });
 

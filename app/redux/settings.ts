@@ -4,6 +4,8 @@ import type {Units} from '../common/numbers';
 
 export const settingsSchema = z.object({
   units: z.enum(['imperial', 'metric']).catch('imperial'),
+  onboarded: z.boolean().catch(false),
+  locationDenied: z.boolean().catch(false),
 });
 
 export const settingsSlice = createSlice({
@@ -13,7 +15,14 @@ export const settingsSlice = createSlice({
     unitsChosen(settings, {payload}: PayloadAction<Units>) {
       settings.units = payload;
     },
+    onboardingFinished(settings) {
+      settings.onboarded = true;
+    },
+    locationAnswered(settings, {payload: allowed}: PayloadAction<boolean>) {
+      settings.locationDenied = !allowed;
+    },
   },
 });
 
-export const {unitsChosen} = settingsSlice.actions;
+export const {unitsChosen, onboardingFinished, locationAnswered} =
+  settingsSlice.actions;

@@ -4,10 +4,22 @@ const DAY_MS = 24 * 3600_000;
 
 export const paywall = page => page.getByTestId('paywall');
 
-/** From the Paywall, back to the screen that opened it. */
-export async function startTrial(page) {
+async function acceptTrial(page) {
   await button(page, 'Start 7-day free trial').click();
   await paywall(page).waitFor({state: 'detached'});
+}
+
+/** From the Paywall, back to the screen that opened it; or from Home, back to Home. */
+export async function startTrial(page) {
+  const settings = button(page, 'Settings');
+  await paywall(page).or(settings).waitFor();
+  if (await paywall(page).isVisible()) {
+    return acceptTrial(page);
+  }
+  await settings.click();
+  await button(page, 'Try Pro').click();
+  await acceptTrial(page);
+  await button(page, 'Back').click();
 }
 
 /** From any screen: moves the device's clock past the trial, and waits for the open app to notice. */

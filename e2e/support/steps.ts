@@ -3,9 +3,16 @@ import {AxeBuilder} from '@axe-core/playwright';
 export const button = (scope, name) =>
   scope.getByRole('button', {name, exact: typeof name === 'string'});
 
-/** Opens the app at Home. */
+/** Opens the app at Home, skipping Onboarding on a first launch. */
 export async function openApp(page, {url}) {
   await page.goto(url);
+  const skip = button(page, 'Skip');
+  const home = button(page, 'Settings');
+  await skip.or(home).waitFor();
+  if (await skip.isVisible()) {
+    await skip.click();
+    await home.waitFor();
+  }
 }
 
 export async function search(page, text) {

@@ -6,6 +6,7 @@ import {colors, radius, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {EmptyState} from '../../ui/EmptyState';
 import {Icon} from '../../ui/Icon';
+import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {Touchable} from '../../ui/Touchable';
 import {SavedPlaces} from '../places/SavedPlaces';
@@ -13,7 +14,16 @@ import {SavedPlaces} from '../places/SavedPlaces';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen tab title="City Data Explorer">
+    <Screen
+      tab
+      title="City Data Explorer"
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
       <ScrollView contentContainerStyle={styles.page}>
         <Touchable
           onPress={() => navigation.navigate('Search')}
@@ -24,6 +34,7 @@ export function HomeScreen(): ReactElement {
           </AppText>
         </Touchable>
         <SavedPlaces
+          editable
           whenEmpty={
             <EmptyState
               icon="home-search-outline"

@@ -28,7 +28,7 @@ export function describeEntitlement({state, expiresAt}: Entitlement): {
   return {
     none: {
       title: 'Free plan',
-      detail: `Every report, ${places.free} saved places and ${layers.free} map layers at a time.`,
+      detail: `Every report, ${places.free} saved places and ${layers.free} map layers.`,
     },
     trial: {title: 'Pro trial', detail: running},
     active: {title: 'Pro subscription', detail: running},

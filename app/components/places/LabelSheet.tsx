@@ -1,7 +1,12 @@
 import type {Address} from '@city/contract';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
-import {labelSchema, savePlace} from '../../services/storage/places';
+import {isProNow} from '../../redux/pro';
+import {
+  labelSchema,
+  PlaceLimitError,
+  savePlace,
+} from '../../services/storage/places';
 import {tones} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
@@ -15,6 +20,11 @@ type Props = {
   onClose(): void;
 };
 
+const explain = (error: Error): string =>
+  error instanceof PlaceLimitError
+    ? error.message
+    : 'The place could not be saved. Check that your device has free space.';
+
 export function LabelSheet({
   title,
   address,
@@ -23,14 +33,11 @@ export function LabelSheet({
 }: Props): ReactElement {
   const [label, setLabel] = useState(initialLabel);
   const save = useMutation({
-    mutationFn: () => savePlace(address, label),
+    mutationFn: () => savePlace(address, label, isProNow()),
     onSuccess: () => onClose(),
   });
   const invalid = labelSchema.safeParse(label).error?.issues[0]?.message;
-  const problem =
-    invalid ??
-    (save.isError &&
-      'The place could not be saved. Check that your device has free space.');
+  const problem = invalid ?? (save.error && explain(save.error));
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText>{address.label}</AppText>

@@ -1,21 +1,33 @@
 import {streetLine, type Address} from '@city/contract';
 import {useState, type ReactElement} from 'react';
+import {isProNow} from '../../redux/pro';
+import {allows} from '../../services/billing/gates';
 import {
   LABEL_MAX_CHARS,
   placeAt,
+  placeLimitMessage,
   useSavedPlaces,
 } from '../../services/storage/places';
 import {colors} from '../../styles/tokens';
 import {IconButton} from '../../ui/IconButton';
+import {showToast} from '../../ui/Toaster';
+import {useProGate} from '../paywall/useProGate';
 import {DeletePlaceSheet} from './DeletePlaceSheet';
 import {LabelSheet} from './LabelSheet';
 
 type Props = {address: Address};
 
 export function SaveToggle({address}: Props): ReactElement {
-  const place = placeAt(useSavedPlaces() ?? [], address);
+  const gate = useProGate();
+  const saved = useSavedPlaces() ?? [];
+  const place = placeAt(saved, address);
   const [sheet, setSheet] = useState<'save' | 'delete'>();
   const close = (): void => setSheet(undefined);
+  const wanted = saved.length + 1;
+  const askForLabel = (): void =>
+    allows('places', isProNow(), wanted)
+      ? setSheet('save')
+      : showToast(placeLimitMessage(isProNow()));
   return (
     <>
       {place ? (
@@ -29,7 +41,7 @@ export function SaveToggle({address}: Props): ReactElement {
         <IconButton
           icon="bookmark-outline"
           label="Save this place"
-          onPress={() => setSheet('save')}
+          onPress={() => gate('places', askForLabel, wanted)}
         />
       )}
       {sheet === 'save' && (

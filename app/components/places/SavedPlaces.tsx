@@ -1,31 +1,50 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSavedPlaces} from '../../services/storage/places';
+import {layout} from '../../styles/layout';
 import {AppText} from '../../ui/AppText';
+import {Button} from '../../ui/Button';
 import {ListRow} from '../../ui/ListRow';
+import {PlaceActions} from './PlaceActions';
 
-type Props = {whenEmpty?: ReactElement};
+type Props = {whenEmpty?: ReactElement; editable?: boolean};
 
-export function SavedPlaces({whenEmpty}: Props): ReactElement | null {
+export function SavedPlaces({whenEmpty, editable}: Props): ReactElement | null {
   const navigation = useNavigation();
   const places = useSavedPlaces();
+  const [editing, setEditing] = useState(false);
+  if (editing && places?.length === 0) {
+    setEditing(false);
+  }
   if (!places || (places.length === 0 && !whenEmpty)) {
     return null;
   }
   return (
     <View role="region" aria-label="Saved places">
-      <AppText variant="heading" role="heading">
-        Saved places
-      </AppText>
+      <View style={layout.row}>
+        <AppText variant="heading" role="heading" style={layout.fill}>
+          Saved places
+        </AppText>
+        {editable && places.length > 0 && (
+          <Button
+            look="plain"
+            label={editing ? 'Done' : 'Edit'}
+            onPress={() => setEditing(!editing)}
+          />
+        )}
+      </View>
       {places.length === 0 && whenEmpty}
-      {places.map(({id, label, address}) => (
+      {places.map(place => (
         <ListRow
-          key={id}
-          icon="bookmark"
-          title={label}
-          subtitle={address.label}
-          onPress={() => navigation.navigate('Report', {address})}
+          key={place.id}
+          icon={editing ? undefined : 'bookmark'}
+          title={place.label}
+          subtitle={place.address.label}
+          accessory={editing && <PlaceActions place={place} />}
+          onPress={() =>
+            navigation.navigate('Report', {address: place.address})
+          }
         />
       ))}
     </View>

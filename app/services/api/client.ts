@@ -1,8 +1,9 @@
 import {apiErrorSchema, REQUEST_TIMEOUT_MS} from '@city/contract';
 import {onlineManager} from '@tanstack/react-query';
-import axios, {isAxiosError, type AxiosInstance} from 'axios';
+import axios, {CanceledError, isAxiosError, type AxiosInstance} from 'axios';
 import type {z} from 'zod';
 import {SERVER_URL} from '../../config/serverUrl';
+import {requestTicket} from './abandonRequests';
 
 /** `offline` also stands for a server that cannot be reached. */
 export type FailureKind = 'offline' | 'timeout' | 'refused' | 'unreadable';
@@ -61,8 +62,12 @@ export async function get<T>(
   if (!onlineManager.isOnline()) {
     throw offline();
   }
+  const ticket = requestTicket();
   try {
     const {data, headers} = await http.get<unknown>(path, {params, signal});
+    if (ticket.abandoned) {
+      throw new CanceledError();
+    }
     return {value: schema.parse(data), headers};
   } catch (error) {
     throw explain(error);

@@ -1,6 +1,7 @@
 import {siteKey, type Address} from '@city/contract';
 import {Q} from '@nozbe/watermelondb';
 import {z} from 'zod';
+import {allowance, allows} from '../billing/gates';
 import {database} from './database';
 import {PlaceModel} from './models/PlaceModel';
 import {useRows} from './useRows';
@@ -60,8 +61,17 @@ export const placeAt = (
 ): SavedPlace | undefined =>
   saved.find(place => siteKey(place.address) === siteKey(address));
 
-/** Saving an address again renames it. */
-export const savePlace = (address: Address, label: string): Promise<void> =>
+export const placeLimitMessage = (isPro: boolean): string =>
+  `You can save up to ${allowance('places', isPro)} places${isPro ? '' : ' without Pro'}. Delete one to make room.`;
+
+export class PlaceLimitError extends Error {}
+
+/** Saving an address again renames it, which no limit prevents. */
+export const savePlace = (
+  address: Address,
+  label: string,
+  isPro = false,
+): Promise<void> =>
   database.write(async () => {
     const fill = (place: PlaceModel): void => {
       const {borough, lat, lon, bbl, bin} = address;
@@ -75,10 +85,11 @@ export const savePlace = (address: Address, label: string): Promise<void> =>
         label: labelSchema.parse(label),
       });
     };
-    const known = placeAt(
-      (await newestFirst.fetch()).map(asSavedPlace),
-      address,
-    );
+    const saved = (await newestFirst.fetch()).map(asSavedPlace);
+    const known = placeAt(saved, address);
+    if (!known && !allows('places', isPro, saved.length + 1)) {
+      throw new PlaceLimitError(placeLimitMessage(isPro));
+    }
     await (known
       ? (await places.find(known.id)).update(fill)
       : places.create(fill));

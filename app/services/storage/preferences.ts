@@ -16,3 +16,5 @@ export async function readPreference<T>(
 
 export const writePreference = (key: string, value: unknown): Promise<void> =>
   AsyncStorage.setItem(key, JSON.stringify(value));
+
+export const erasePreferences = (): Promise<void> => AsyncStorage.clear();
