@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CityDataExplorer</string>
+    <string name="app_name">City Data Explorer</string>
 </resources>

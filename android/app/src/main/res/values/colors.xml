@@ -1,0 +1,3 @@
+<resources>
+    <color name="coral">#FF7F50</color>
+</resources>
