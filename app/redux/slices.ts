@@ -3,11 +3,13 @@ import type {z} from 'zod';
 import {entitlementSchema} from '../services/billing/entitlement';
 import {activePlaceSchema, activePlaceSlice} from './activePlace';
 import {entitlementSlice} from './entitlement';
+import {exportChoicesSchema, exportChoicesSlice} from './exportChoices';
 import {settingsSchema, settingsSlice} from './settings';
 
 export const slicesReducer = combineSlices(
   activePlaceSlice,
   entitlementSlice,
+  exportChoicesSlice,
   settingsSlice,
 );
 
@@ -19,5 +21,6 @@ export const SLICE_SCHEMAS: {
 } = {
   activePlace: activePlaceSchema,
   entitlement: entitlementSchema,
+  exportChoices: exportChoicesSchema,
   settings: settingsSchema,
 };

@@ -7,6 +7,7 @@ import {useAppDispatch} from '../../redux/store';
 import {layout} from '../../styles/layout';
 import {colors} from '../../styles/tokens';
 import {Screen} from '../../ui/Screen';
+import {ExportActions} from '../export/ExportActions';
 import {SaveToggle} from '../places/SaveToggle';
 import {ReportTop} from './ReportTop';
 import {SectionCard} from './SectionCard';
@@ -26,7 +27,14 @@ export function ReportScreen({route}: Props): ReactElement {
     dispatch(placeActivated(address));
   }, [address, dispatch]);
   return (
-    <Screen title="Report" actions={<SaveToggle address={address} />}>
+    <Screen
+      title="Report"
+      actions={
+        <>
+          <SaveToggle address={address} />
+          <ExportActions address={address} />
+        </>
+      }>
       <ScrollView
         testID="report"
         ref={scroller}
