@@ -1,0 +1,92 @@
+import {HAZARDS, type ReportPart} from '@city/contract';
+import {compact} from '../../../common/lists';
+import {counted, formatNumber} from '../../../common/numbers';
+import type {Block, Fact} from '../model/blocks';
+import {previewRows, topBars} from '../model/phrases';
+import type {Reader} from '../model/presenter';
+import {missingSources} from '../model/sourceLines';
+import {age, dollars, HAZARD_BADGES, violationRow} from './violationRow';
+
+type Part = ReportPart<'violations'>;
+
+/** Up to this many, the rows themselves say all that a chart would. */
+const FEW = 3;
+
+const isIncomplete = ({sources}: Part): boolean =>
+  missingSources(sources).length > 0;
+
+/** Every figure is a lower limit while a main source is missing. */
+export const orMore = (part: Part, figure: string): string =>
+  isIncomplete(part) ? `At least ${figure}` : figure;
+
+function perHome(part: Part, homes: number): Fact | undefined {
+  const rate = part.summary.count / homes;
+  const fact = {
+    label: 'Open per home',
+    note: `The building has ${counted(homes, 'home')}.`,
+  };
+  if (rate >= 0.1) {
+    return {...fact, value: orMore(part, formatNumber(rate))};
+  }
+  return isIncomplete(part) ? undefined : {...fact, value: 'Under 0.1'};
+}
+
+function figures(part: Part, reader: Reader): Fact[] {
+  const {homes, history, summary} = part;
+  const {count, fromLastYear, oldestAt, rentImpairing, unpaidDollars} = summary;
+  return compact<Fact>([
+    count > 0 && !history.isPublicHousing && homes && perHome(part, homes),
+    count > FEW &&
+      fromLastYear && {
+        label: 'From the last 12 months',
+        value: orMore(part, formatNumber(fromLastYear)),
+      },
+    count > FEW &&
+      oldestAt && {
+        label: 'Longest open',
+        value: orMore(part, age(oldestAt, reader)),
+      },
+    rentImpairing && {
+      label: 'Rent-impairing',
+      value: orMore(part, formatNumber(rentImpairing)),
+      note: 'The city’s term for a fire hazard or a serious threat to life, health or safety.',
+    },
+    unpaidDollars && {
+      label: 'Unpaid building fines',
+      value: orMore(part, dollars(unpaidDollars)),
+    },
+  ]);
+}
+
+export function openViolations(part: Part, reader: Reader): Block[] {
+  const {count, byHazard, byTopic, inEnforcementProgram} = part.summary;
+  const facts = figures(part, reader);
+  return compact<Block>([
+    inEnforcementProgram && {
+      type: 'notice',
+      tone: 'danger',
+      text: 'An open order places this building in the Alternative Enforcement Program, which is for the city’s most run-down apartment buildings.',
+    },
+    count > FEW && {
+      type: 'shares',
+      heading: 'By hazard',
+      shares: HAZARDS.filter(hazard => byHazard[hazard] > 0).map(hazard => ({
+        label: HAZARD_BADGES[hazard].text,
+        tone: HAZARD_BADGES[hazard].tone,
+        value: byHazard[hazard],
+      })),
+    },
+    count > FEW && {
+      type: 'bars',
+      heading: 'What is wrong',
+      bars: topBars(byTopic),
+    },
+    facts.length > 0 && {type: 'facts', facts},
+    previewRows(
+      count > FEW ? 'Most serious' : 'Open now',
+      part.items.filter(({status}) => status === 'open'),
+      item => violationRow(item, reader),
+      FEW,
+    ),
+  ]);
+}
