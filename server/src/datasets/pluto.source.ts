@@ -21,7 +21,3 @@ export const pluto = defineDataset({
   columns: column,
   key: column.bbl,
 });
-
-/** The lot on City Planning's map. */
-export const lotUrl = (bbl: string): string =>
-  `https://zola.planning.nyc.gov/l/lot/${bbl[0]}/${Number(bbl.slice(1, 6))}/${Number(bbl.slice(6))}`;

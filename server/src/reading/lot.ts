@@ -1,19 +1,7 @@
-import type {Site} from '@city/contract';
+import type {Lot, Site} from '@city/contract';
 import {pluto} from '../datasets/pluto.source.ts';
 import {and, equals} from '../sources/soql.ts';
 import type {Inquiry} from './inquiry.ts';
-
-/** A tax lot, which may hold several buildings. An absent figure is one that the city does not know. */
-export type Lot = {
-  bbl: string;
-  /** In all of its buildings together. */
-  homes?: number;
-  buildings?: number;
-  /** Of its tallest building; a partial floor is a fraction. */
-  floors?: number;
-  yearBuilt?: number;
-  publicHousing: boolean;
-};
 
 /** City Planning gives each public owner one spelling. */
 const HOUSING_AUTHORITY = 'NYC HOUSING AUTHORITY';

@@ -3,19 +3,25 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {compact} from '../../../common/lists';
+import {isOfflineFailure} from '../../../services/api/client';
 import {partQuery} from '../../../services/api/report';
 import {layout} from '../../../styles/layout';
 import {colors, radius, space} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import {Badge} from '../../../ui/Badge';
+import {Notice} from '../../../ui/Notice';
 import {Skeleton} from '../../../ui/Skeleton';
 import {presentOverview} from './presentOverview';
 
 type Props = {address: Address};
 
 export function AddressHeading({address}: Props): ReactElement {
-  const {data, isPending} = useQuery(partQuery('overview', address));
+  const {data, error, isPending, isFetching, refetch} = useQuery(
+    partQuery('overview', address),
+  );
   const {neighborhood, facts, note} = presentOverview(data?.value);
+  const unchecked = data?.value.lot === undefined;
+  const loading = unchecked && (isPending || isFetching);
   return (
     <View style={layout.stack}>
       <View style={layout.tight}>
@@ -29,7 +35,7 @@ export function AddressHeading({address}: Props): ReactElement {
           </AppText>
         </View>
       </View>
-      {isPending && (
+      {loading && (
         <Skeleton label="Loading building facts" lines={[[100, 55]]} />
       )}
       {facts.length > 0 && (
@@ -42,7 +48,14 @@ export function AddressHeading({address}: Props): ReactElement {
           ))}
         </View>
       )}
-      {note && !isPending ? <AppText variant="caption">{note}</AppText> : null}
+      {note && !unchecked ? <AppText variant="caption">{note}</AppText> : null}
+      {note && unchecked && !loading && !isOfflineFailure(error) ? (
+        <Notice
+          tone="caution"
+          text={note}
+          action={{label: 'Try again', onPress: refetch}}
+        />
+      ) : null}
     </View>
   );
 }

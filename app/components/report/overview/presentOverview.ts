@@ -1,4 +1,6 @@
-import type {ReportPart} from '@city/contract';
+import type {Lot, ReportPart} from '@city/contract';
+import {compact} from '../../../common/lists';
+import {formatNumber, plural} from '../../../common/numbers';
 import type {Fact} from '../model/blocks';
 
 /** The top of a report in words, for the screen and for exports. */
@@ -10,7 +12,50 @@ export type OverviewView = {
   note?: string;
 };
 
+const NOT_LISTED =
+  'The city’s tax records have no building facts for this spot.';
+
+function describeLot({
+  yearBuilt,
+  floors,
+  homes,
+  buildings = 1,
+  publicHousing,
+}: Lot): OverviewView {
+  const several = buildings > 1;
+  const facts = compact<Fact>([
+    yearBuilt && {label: 'Year built', value: String(yearBuilt)},
+    floors && {
+      label: several ? 'Most floors' : plural(floors, 'Floor'),
+      value: formatNumber(floors),
+    },
+    homes && {
+      label: several ? 'Homes on lot' : plural(homes, 'Home'),
+      value: formatNumber(homes),
+    },
+  ]);
+  const sentences = compact([
+    several &&
+      facts.length > 0 &&
+      `These figures are for the whole lot, which has ${formatNumber(buildings)} buildings.`,
+    homes === 0
+      ? 'The city’s tax records list no homes on this lot.'
+      : facts.length === 0 && NOT_LISTED,
+    publicHousing && 'The lot belongs to the city’s Housing Authority (NYCHA).',
+  ]);
+  return {facts, note: sentences.join(' ') || undefined};
+}
+
 /** Without a part, it says that the facts could not be checked. */
-export const presentOverview = (
-  _part?: ReportPart<'overview'>,
-): OverviewView => ({facts: [], note: 'Building facts could not be checked.'});
+export function presentOverview(part?: ReportPart<'overview'>): OverviewView {
+  const neighborhood = part?.neighborhood ?? undefined;
+  if (part?.lot) {
+    return {neighborhood, ...describeLot(part.lot)};
+  }
+  return {
+    neighborhood,
+    facts: [],
+    note:
+      part?.lot === null ? NOT_LISTED : 'Building facts could not be checked.',
+  };
+}

@@ -1,10 +1,17 @@
-import {Refusal} from '../../common/refusal.ts';
+import {neighborhoods} from '../../datasets/districts.source.ts';
+import {pluto} from '../../datasets/pluto.source.ts';
+import {districtAt} from '../../reading/districts.ts';
+import {lotOf} from '../../reading/lot.ts';
 import type {PartBuilder} from '../part-builder.ts';
 
 export const overview: PartBuilder<'overview'> = {
-  mainSources: [],
-  build: () =>
-    Promise.reject(
-      new Refusal(501, 'not-built', 'This section is not built yet.'),
-    ),
+  mainSources: [pluto, neighborhoods],
+
+  async build(inquiry, site) {
+    const [lot, neighborhood] = await Promise.all([
+      lotOf(inquiry, site),
+      districtAt(inquiry, neighborhoods, site),
+    ]);
+    return {items: [], summary: {count: 0}, lot, neighborhood};
+  },
 };

@@ -1,11 +1,10 @@
-import type {Extra, PublicHousingViolations} from '@city/contract';
+import type {Lot, Extra, PublicHousingViolations} from '@city/contract';
 import {recordDate} from '../../common/calendar.ts';
 import {tally, uniqueBy} from '../../common/collections.ts';
 import {titleCase} from '../../common/text.ts';
 import {housingRating, orderTitle} from '../../datasets/housing-orders.ts';
 import type {publicHousingViolations} from '../../datasets/public-housing.source.ts';
 import {topicOf} from '../../datasets/violation-topics.ts';
-import type {Lot} from '../../reading/lot.ts';
 import type {Row} from '../../sources/dataset.ts';
 
 /** Developments are numbered as in "Morris II". */
