@@ -6,6 +6,7 @@ import type {BlockOf} from '../model/blocks';
 import {WEEKDAY_NAMES} from '../model/chartText';
 
 export function WeekStrip({days, text}: BlockOf<'week'>): ReactElement {
+  const [schedule, remark] = text.split('\n');
   return (
     <>
       <View aria-hidden style={styles.week}>
@@ -19,7 +20,10 @@ export function WeekStrip({days, text}: BlockOf<'week'>): ReactElement {
           </AppText>
         ))}
       </View>
-      <AppText>{text}</AppText>
+      <View accessible>
+        <AppText variant="strong">{schedule}</AppText>
+        {remark ? <AppText>{remark}</AppText> : null}
+      </View>
     </>
   );
 }
@@ -34,5 +38,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.field,
   },
-  marked: {backgroundColor: colors.accent, color: colors.title},
+  marked: {
+    backgroundColor: colors.accent,
+    color: colors.title,
+    textDecorationLine: 'underline',
+  },
 });
