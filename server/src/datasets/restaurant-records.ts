@@ -83,7 +83,7 @@ function restaurantRecord(
   };
 }
 
-/** One record a restaurant, in the order of their first rows. It needs all of each one's rows, since a grade can be years old. */
+/** One record a restaurant. It needs all of each one's rows, since a grade can be years old. */
 export function restaurantRecords(rows: Line[]): RestaurantRecord[] {
   const now = today();
   return Array.from(groupBy(rows, row => row.camis).values(), lines =>
