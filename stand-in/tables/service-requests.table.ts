@@ -120,7 +120,7 @@ function* generate({random, scale}: Generation): Iterable<PortalRow> {
       yield* about(building, anything, tries);
     }
   }
-  yield* about(TROUBLED, seasonal(INDOORS), 190);
+  yield* about(TROUBLED, seasonal(INDOORS), 260);
 }
 
 export const serviceRequestsTable: Table = {

@@ -46,15 +46,11 @@ const RESULTS: [wording: RegExp, result: VisitResult, title: string][] = [
   [/^clean ?up/i, 'treatment', 'Property cleaned up'],
 ];
 
-const OCCASIONS = new Map<string | undefined, string>([
-  ['Initial', 'First inspection'],
-  ['Compliance', 'Follow-up inspection'],
-]);
-
 export function visitRecord(row: Row<typeof rodentVisits>): VisitRecord {
   const {job_id, inspection_date, inspection_type, street_name} = row;
   const [, result = 'unknown', title = 'Rodent visit'] =
     RESULTS.find(([wording]) => wording.test(row.result ?? '')) ?? [];
+  const occasion = inspection_type === 'Compliance' ? 'Follow-up' : undefined;
   // Rows have no key, and a job covers every visit of a case.
   const job = job_id ?? [row.bbl, row.latitude, row.longitude].join();
   return {
@@ -62,7 +58,7 @@ export function visitRecord(row: Row<typeof rodentVisits>): VisitRecord {
     datasetId: rodentVisits.id,
     kind: 'rodents',
     title,
-    detail: result === 'unknown' ? row.result : OCCASIONS.get(inspection_type),
+    detail: result === 'unknown' ? row.result : occasion,
     result,
     date: recordDate(inspection_date),
     address:

@@ -60,9 +60,10 @@ function row(record: RequestRecord, reader: Reader): RowView {
 
 /** "most often noise from neighbors (40) and illegal parking (31)". */
 function commonest(types: Tally): string {
-  const named = types
-    .slice(0, 2)
-    .map(({type, count}) => `${type.toLowerCase()} (${formatNumber(count)})`);
+  const named = types.slice(0, 2).map(({type, count}) => {
+    const name = type.toLowerCase();
+    return types.length > 1 ? `${name} (${formatNumber(count)})` : name;
+  });
   return `${types.length > named.length ? 'most often' : 'about'} ${listed(named)}`;
 }
 

@@ -3,12 +3,12 @@ import type {Block, Quantity} from '../model/blocks';
 
 const HOURS_EACH = 4;
 const TIMES_OF_DAY = [
-  {from: 6, label: '6–10\u00a0am'},
+  {from: 6, label: '6\u00a0am–10\u00a0am'},
   {from: 10, label: '10\u00a0am–2\u00a0pm'},
-  {from: 14, label: '2–6\u00a0pm'},
-  {from: 18, label: '6–10\u00a0pm'},
+  {from: 14, label: '2\u00a0pm–6\u00a0pm'},
+  {from: 18, label: '6\u00a0pm–10\u00a0pm'},
   {from: 22, label: '10\u00a0pm–2\u00a0am', night: true},
-  {from: 2, label: '2–6\u00a0am', night: true},
+  {from: 2, label: '2\u00a0am–6\u00a0am', night: true},
 ];
 
 const total = (columns: Quantity[]): number =>
@@ -25,7 +25,11 @@ export function noiseBlocks(byHour: number[]): Block[] {
   const all = total(columns);
   if (all === 0) {
     return [
-      {type: 'text', heading: 'Noise', text: 'None of them was about noise.'},
+      {
+        type: 'text',
+        heading: 'Noise',
+        text: 'No noise complaints in this period.',
+      },
     ];
   }
   const atNight = total(columns.filter(({tone}) => tone === 'accent'));

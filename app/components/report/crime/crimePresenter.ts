@@ -23,6 +23,7 @@ import {
   within,
 } from '../model/phrases';
 import type {Presenter, Reader} from '../model/presenter';
+import {compareWithTypical} from './yardstick';
 
 const LEVELS: Record<CrimeLevel | 'unknown', {text: string; tone: Tone}> = {
   felony: {text: 'Felony', tone: 'danger'},
@@ -81,18 +82,22 @@ export const crimePresenter: Presenter<'crime'> = {
   order: 'newest',
   row,
   account(part, reader) {
-    const {summary, period, priorPeriod} = part;
+    const {summary, period, priorPeriod, typical} = part;
     const scope = areaScope(RADIUS_M.block, reader, period);
     if (!period) {
       return unpublished(scope);
     }
+    const comparison = typical && compareWithTypical(summary.count, typical);
+    const compared = comparison?.blocks ?? [];
     const common = {
       scope,
       detail: trendSentence(summary),
-      brief: formatPeriod(period),
+      brief: compact([formatPeriod(period), comparison?.brief]).join(', '),
       notes: compact([
         'The police publish by the quarter, so the period ends where their data ends.',
         priorPeriod && `The earlier period is ${formatPeriod(priorPeriod)}.`,
+        comparison?.note ??
+          'The comparison with a typical address in the borough is not available at the moment.',
         'Rape and sex crimes are left out: to protect victims, the police do not publish where they happened.',
         'Other reports are placed at the nearest corner or mid-block, so a store or station can gather many. Some murders are not placed where they happened.',
         'A felony is the most serious kind of offense and a violation the least.',
@@ -103,14 +108,14 @@ export const crimePresenter: Presenter<'crime'> = {
           ...common,
           outcome: 'none',
           headline: `${NO_RECORDS} of police data`,
-          blocks: [NOT_A_RATING],
+          blocks: [...compared, NOT_A_RATING],
         }
       : {
           ...common,
           outcome: 'found',
           count: summary.count,
           headline: `${plural(summary.count, 'crime')} reported ${within(RADIUS_M.block, reader)}`,
-          blocks: [...breakdown(part, reader), NOT_A_RATING],
+          blocks: [...compared, ...breakdown(part, reader), NOT_A_RATING],
         };
   },
 };

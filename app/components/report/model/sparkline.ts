@@ -8,7 +8,7 @@ export type SparklineShape = {
   path: string;
   dots: {x: number; y: number}[];
   baseline: number;
-  /** Each point's figure, above its dot. */
+  /** Each point's figure, beside its dot. */
   values: Caption[];
   /** The months under the baseline, and the words in each gap. */
   labels: Caption[];
@@ -104,11 +104,14 @@ export function sparklineShape(
       .join(''),
     dots,
     baseline,
-    values: dots.map(({x, y, value}) => ({
-      x,
-      y: y - CLEARANCE,
-      text: figure(value),
-    })),
+    values: dots.map(({x, y, value}, index) => {
+      // Above a sharp dip the line would cross the figure.
+      const inDip = [dots[index - 1], dots[index + 1]].every(
+        other => other && other.y < y - CLEARANCE,
+      );
+      const below = inDip && y + LINE < baseline;
+      return {x, y: below ? y + LINE : y - CLEARANCE, text: figure(value)};
+    }),
     labels: [...months, ...reasons],
     gaps,
   };

@@ -3,7 +3,6 @@ import {
   WINDOW_DAYS,
   type ReportPart,
   type Tally,
-  type VisitRecord,
 } from '@city/contract';
 import {formatDay} from '../../../common/dates';
 import {compact} from '../../../common/lists';
@@ -27,21 +26,10 @@ const NOTES = [
   'The Health Department inspects after a complaint, and block by block in some neighborhoods. A building with no inspection may still have rats.',
   'A property fails for rats when the inspector sees rats or their burrows, droppings or tracks. It can also fail for garbage, clutter or mice.',
   'A treatment is a visit to put down bait, check on it, seal holes or clean up. It is not an inspection.',
-  'A building’s history has no age limit. The count for the area includes the building’s own recent visits.',
 ];
 
-function visitBlocks(
-  intro: {heading: string; text: string},
-  byResult: Tally,
-  visits: VisitRecord[],
-  reader: Reader,
-): Block[] {
-  return compact<Block>([
-    {type: 'text', ...intro},
-    byResult.length > 0 && {type: 'shares', shares: resultShares(byResult)},
-    previewRows('', visits, visit => visitRow(visit, reader)),
-  ]);
-}
+const sharesOf = (byResult: Tally): Block | false =>
+  byResult.length > 0 && {type: 'shares', shares: resultShares(byResult)};
 
 function ownBlocks({building, items}: Part, reader: Reader): Block[] {
   if (!building?.count) {
@@ -52,30 +40,38 @@ function ownBlocks({building, items}: Part, reader: Reader): Block[] {
     firstVisitAt && count > 1
       ? ` since ${formatDay(firstVisitAt, 'MMMM yyyy')}`
       : '';
-  return visitBlocks(
+  return compact<Block>([
     {
+      type: 'text',
       heading: matchScope(match, reader),
       text: `${counted(count, 'visit')} on record${since}.`,
     },
-    byResult,
-    items.filter(({atBuilding}) => atBuilding),
-    reader,
-  );
+    count > 1 && sharesOf(byResult),
+    previewRows(
+      '',
+      items.filter(({atBuilding}) => atBuilding),
+      visit => visitRow(visit, reader),
+    ),
+  ]);
 }
 
 const nearbyBlocks = ({summary, items}: Part, reader: Reader): Block[] =>
-  visitBlocks(
+  compact<Block>([
     {
+      type: 'text',
       heading: 'Nearby',
       text:
         summary.count > 0
-          ? `${counted(summary.count, 'visit')} ${within(RADIUS_M.block, reader)} in ${WINDOW_DAYS} days.`
+          ? `${counted(summary.count, 'visit')} ${within(RADIUS_M.block, reader)} in ${WINDOW_DAYS} days, this address included.`
           : `${NO_RECORDS}.`,
     },
-    summary.byResult,
-    items.filter(({atBuilding}) => !atBuilding),
-    reader,
-  );
+    sharesOf(summary.byResult),
+    previewRows(
+      '',
+      items.filter(({atBuilding, result}) => !atBuilding && result === 'rats'),
+      visit => visitRow(visit, reader),
+    ),
+  ]);
 
 export const rodentsPresenter: Presenter<'rodents'> = {
   order: 'closest and newest',
@@ -87,13 +83,18 @@ export const rodentsPresenter: Presenter<'rodents'> = {
       return unpublished(scope);
     }
     const {headline, detail} = verdict(building, reader);
-    const common = {scope, notes: NOTES};
+    const common = {
+      scope: building
+        ? `${matchScope(building.match, reader)}: all years. Nearby: ${scope}`
+        : scope,
+      notes: NOTES,
+    };
     if (summary.count === 0 && building?.count === 0) {
       return {
         ...common,
         outcome: 'none',
         headline: NO_RECORDS,
-        detail: `${headline}, in any year. ${detail}`,
+        detail: `${headline}. ${detail}`,
         brief: 'and no inspection of this address on record',
         blocks: [],
       };

@@ -2,29 +2,30 @@ import {compact} from '../../../common/lists';
 import {counted, formatNumber, plural} from '../../../common/numbers';
 import type {Block, SeriesPoint} from '../model/blocks';
 import {gapsIn} from '../model/sparkline';
-import {GAP_WORDS, QUARTER, totalOf, type TrendLine} from './trendLines';
+import {
+  GAP_WORDS,
+  monthRange,
+  QUARTER,
+  totalOf,
+  type TrendLine,
+} from './trendLines';
 
-/** "Not published yet: October to December." Each month comes once, so it needs no year. */
-function gapSentences(points: SeriesPoint[]): string[] {
-  const names = points.map(({label}) => label.split(' ')[0]);
-  return gapsIn(points).map(({first, last, reason}) => {
-    if (last - first + 1 === points.length) {
-      return `${reason}.`;
-    }
-    return `${reason}: ${names[first]}${last > first ? ` to ${names[last]}` : ''}.`;
+const gapSentences = (points: SeriesPoint[]): string[] =>
+  gapsIn(points).map(({first, last, reason}) => {
+    const missing = points.slice(first, last + 1);
+    return missing.length === points.length
+      ? `${reason}.`
+      : `${reason}: ${monthRange(missing)}.`;
   });
-}
 
 function totalSentence(
   {points, unit, change}: TrendLine,
   months: string,
 ): string {
-  const total = `${counted(totalOf(points), unit)} in ${months}`;
-  if (!change) {
-    return `${total}.`;
-  }
-  const {latest, before, direction} = change;
-  return `${total}: ${formatNumber(latest)} in the latest ${QUARTER}, ${direction ? `${direction} from` : 'against'} ${formatNumber(before)} in the ${QUARTER} before.`;
+  const total = `${counted(totalOf(points), unit)} in ${months}.`;
+  return change
+    ? `${total} ${change.months} had ${formatNumber(change.latest)}, ${change.direction ? `${change.direction} from` : 'against'} ${formatNumber(change.before)} in the ${QUARTER} months before.`
+    : total;
 }
 
 /** Rats can only be found where somebody looks. */

@@ -53,11 +53,22 @@ export type TrendLine = Subject & {
   months: TrendMonth[];
   points: SeriesPoint[];
   /** The latest three months that are known against the three before, if none of the six is missing. */
-  change?: {latest: number; before: number; direction?: 'up' | 'down'};
+  change?: {
+    months: string;
+    latest: number;
+    before: number;
+    direction?: 'up' | 'down';
+  };
 };
 
 export const totalOf = (points: SeriesPoint[]): number =>
   points.reduce((sum, {value}) => sum + (value ?? 0), 0);
+
+/** "October to December". Each month comes once in a series, so it needs no year. */
+export function monthRange(points: SeriesPoint[]): string {
+  const names = points.map(({label}) => label.split(' ')[0]);
+  return [...names.slice(0, 1), ...names.slice(1).slice(-1)].join(' to ');
+}
 
 function changeIn(points: SeriesPoint[]): TrendLine['change'] {
   const end = points.map(({value}) => value !== null).lastIndexOf(true) + 1;
@@ -74,6 +85,7 @@ function changeIn(points: SeriesPoint[]): TrendLine['change'] {
   const chance = Math.max(2 * Math.sqrt(before + latest), before / 10);
   const direction = latest > before ? 'up' : 'down';
   return {
+    months: monthRange(known.slice(QUARTER)),
     latest,
     before,
     direction: Math.abs(latest - before) > chance ? direction : undefined,

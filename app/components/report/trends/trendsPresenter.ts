@@ -28,7 +28,7 @@ function overall(lines: TrendLine[]): Pick<Account, 'headline' | 'detail'> {
   const headline =
     compact(moves).join('; ') || `no clear change in ${names(compared)}`;
   return {
-    headline: headline.charAt(0).toUpperCase() + headline.slice(1),
+    headline: `${headline.charAt(0).toUpperCase()}${headline.slice(1)} in recent months`,
     detail: `The latest ${QUARTER} published months against the ${QUARTER} before. Some change is seasonal.`,
   };
 }

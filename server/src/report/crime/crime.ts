@@ -13,9 +13,12 @@ import {
   lastCrimeDay,
 } from '../../reading/police-complaints.ts';
 import type {PartBuilder} from '../part-builder.ts';
+import {yardstickPlan} from './yardstick-plan.ts';
+import {yardstickFor} from './yardstick.ts';
 
 export const crime: PartBuilder<'crime'> = {
   mainSources: CRIME_DATASETS,
+  copies: [yardstickPlan],
 
   async build(inquiry, site) {
     const last = await lastCrimeDay(inquiry);
@@ -39,6 +42,7 @@ export const crime: PartBuilder<'crime'> = {
       items,
       period,
       priorPeriod: prior && priorPeriod,
+      typical: yardstickFor(inquiry.copies, site, last),
       summary: {
         count: items.length,
         priorCount: prior?.length,
