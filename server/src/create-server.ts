@@ -1,8 +1,6 @@
 import {existsSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
-import {StandardSchemaValidationPipe} from '@nestjs/common';
 import {NestFactory} from '@nestjs/core';
 import {
   FastifyAdapter,
@@ -11,8 +9,8 @@ import {
 import {DocumentBuilder, SwaggerModule} from '@nestjs/swagger';
 import {AppModule} from './app.module.ts';
 import type {Config} from './common/config.ts';
-import {Refusal} from './common/refusal.ts';
-import {ErrorFilter} from './http/error.filter.ts';
+import {drainOnShutdown} from './http/drain.ts';
+import {protect} from './http/protect.ts';
 
 const BROWSER_APP = fileURLToPath(new URL('../../web/dist', import.meta.url));
 
@@ -21,37 +19,15 @@ export async function createServer(
 ): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.using(config),
-    new FastifyAdapter(),
+    // No request has a body.
+    new FastifyAdapter({bodyLimit: 1024, trustProxy: config.trustProxy}),
     {
       logger: ['warn', 'error'],
     },
   );
-  app.enableShutdownHooks();
-  app.useGlobalFilters(new ErrorFilter());
-  app.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: issues =>
-        new Refusal(
-          400,
-          'bad-request',
-          issues
-            .map(({path = [], message}) => [...path, message].join(' '))
-            .join('; '),
-        ),
-    }),
-  );
+  drainOnShutdown(app);
+  await protect(app, config);
   await app.register(compress, {encodings: ['gzip']});
-  if (config.rateLimitPerMin > 0) {
-    await app.register(rateLimit, {
-      max: config.rateLimitPerMin,
-      errorResponseBuilder: (_, {after}) =>
-        new Refusal(
-          429,
-          'too-many-requests',
-          `Too many requests. Try again in ${after}.`,
-        ),
-    });
-  }
   if (existsSync(BROWSER_APP)) {
     app.useStaticAssets({root: BROWSER_APP});
   }

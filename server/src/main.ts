@@ -1,12 +1,25 @@
+#!/usr/bin/env node
 import {Config} from './common/config.ts';
 import {createServer} from './create-server.ts';
+import {canReachCity} from './status/reach.ts';
 
 try {
   const config = new Config(process.env);
   const app = await createServer(config);
   await app.listen(config.port, config.host);
   console.log(`City Data Explorer is at ${await app.getUrl()}`);
+  if (!(await canReachCity(config))) {
+    console.warn(
+      'NYC Open Data cannot be reached; the server will keep trying.\n' +
+        'To try the app with no network, run `npm run demo` in a checkout.',
+    );
+  }
 } catch (error) {
-  console.error((error as Error).message);
+  const {code, message} = error as NodeJS.ErrnoException;
+  console.error(
+    code === 'EADDRINUSE'
+      ? 'That port is in use. Set PORT to another.'
+      : message,
+  );
   process.exit(1);
 }

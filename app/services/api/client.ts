@@ -2,7 +2,7 @@ import {apiErrorSchema, REQUEST_TIMEOUT_MS} from '@city/contract';
 import {onlineManager} from '@tanstack/react-query';
 import axios, {CanceledError, isAxiosError, type AxiosInstance} from 'axios';
 import type {z} from 'zod';
-import {SERVER_URL} from '../../config/serverUrl';
+import {SERVER_IS_SAFE, SERVER_URL} from '../../config/serverUrl';
 import {requestTicket} from './abandonRequests';
 
 /** `offline` also stands for a server that cannot be reached. */
@@ -59,6 +59,12 @@ export async function get<T>(
   {path, params, schema}: ApiRequest<T>,
   signal?: AbortSignal,
 ): Promise<{value: T; headers: Record<string, unknown>}> {
+  if (!SERVER_IS_SAFE) {
+    throw new RequestFailure(
+      'refused',
+      'This build needs an https address in API_URL.',
+    );
+  }
   if (!onlineManager.isOnline()) {
     throw offline();
   }

@@ -3,6 +3,9 @@ import type {z} from 'zod';
 import {database} from './database';
 import {CacheEntryModel} from './models/CacheEntryModel';
 
+/** Room for the reports of fifty saved places, and as many again. */
+const MAX_ENTRIES = 1200;
+
 const entries = database.get<CacheEntryModel>(CacheEntryModel.table);
 
 const entryFor = async (key: string): Promise<CacheEntryModel | undefined> =>
@@ -40,9 +43,15 @@ export async function writeCache(
     });
   };
   try {
-    await database.write(
-      async () => (await entryFor(key))?.update(fill) ?? entries.create(fill),
-    );
+    await database.write(async () => {
+      await ((await entryFor(key))?.update(fill) ?? entries.create(fill));
+      const surplus = (await entries.query().fetchCount()) - MAX_ENTRIES;
+      if (surplus > 0) {
+        await entries
+          .query(Q.sortBy('fetched_at'), Q.take(surplus))
+          .destroyAllPermanently();
+      }
+    });
   } catch {
     // On a full device the answer is still shown; it is only not kept.
   }

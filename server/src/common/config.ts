@@ -8,6 +8,7 @@ const environment = z.object({
   CITY_SOURCES_URL: z.url({protocol: /^https?$/}).optional(),
   SOCRATA_APP_TOKEN: z.string().optional(),
   RATE_LIMIT_PER_MIN: z.coerce.number().int().min(0).default(600),
+  TRUST_PROXY: z.string().default('loopback'),
   EXAMPLE_ADDRESSES: z.string().optional(),
 });
 
@@ -21,6 +22,8 @@ export class Config {
   readonly sample: boolean;
   readonly appToken?: string;
   readonly rateLimitPerMin: number;
+  /** The proxies whose word on a client's address is taken. */
+  readonly trustProxy: string;
   readonly exampleAddresses: string[];
 
   constructor(variables: NodeJS.ProcessEnv) {
@@ -46,6 +49,7 @@ export class Config {
     this.sample = sources !== undefined;
     this.appToken = settings.SOCRATA_APP_TOKEN;
     this.rateLimitPerMin = settings.RATE_LIMIT_PER_MIN;
+    this.trustProxy = settings.TRUST_PROXY;
     this.exampleAddresses = settings.EXAMPLE_ADDRESSES?.split(';') ?? [];
   }
 }

@@ -57,6 +57,7 @@ const complaints = {
   date: column.rpt_dt,
   position: atLatLon(column.latitude, column.longitude),
   only: or(isNull(column.ky_cd), not(oneOf(column.ky_cd, MOVED_OFFENCES))),
+  copy: {checkEverySec: LIFETIME_SEC.section, since},
 };
 
 export const crimeThisYear = defineDataset({
@@ -64,7 +65,6 @@ export const crimeThisYear = defineDataset({
   id: '5uac-w243',
   name: 'NYPD complaints, year to date',
   cadence: 'Quarterly, about a month after the quarter ends',
-  copy: {checkEverySec: LIFETIME_SEC.section, since, mayShrink: true},
 });
 
 export const crimeHistoric = defineDataset({
@@ -72,7 +72,6 @@ export const crimeHistoric = defineDataset({
   id: 'qgea-i56i',
   name: 'NYPD complaints, earlier years',
   cadence: 'Yearly, in spring',
-  copy: {checkEverySec: LIFETIME_SEC.section, since},
 });
 
 /** The police write "(null)" for no text. */

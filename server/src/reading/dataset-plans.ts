@@ -17,6 +17,8 @@ const LAYOUT = 1;
 
 export type DatasetSummary = {span: Span; updatedOn?: Day; rowCount: number};
 
+const firstYear = ({first}: Span): number => Number(first?.slice(0, 4));
+
 async function build(
   dataset: Dataset,
   db: Database,
@@ -44,7 +46,10 @@ async function build(
     throw new SourceError('incomplete', 'it changed during the download');
   }
   const previous = context.open(planOf(dataset));
-  if (previous && !copy.mayShrink) {
+  // A year-to-date table starts afresh each year.
+  const restarted =
+    previous && firstYear(span) > firstYear(previous.summary.span);
+  if (previous && !restarted && !copy.mayShrink) {
     refuseShrinkage(rowCount, {
       ...previous.summary,
       checkedAt: previous.checkedAt,

@@ -30,7 +30,7 @@ export type Dataset<C extends Columns = Columns> = SourceInfo & {
     checkEverySec: number;
     /** The first day worth copying. */
     since?(span: Span, today: Day): Day;
-    /** Set where the city empties the table on purpose, as at the turn of a year. */
+    /** Set where the table's size swings with the season. */
     mayShrink?: boolean;
   };
 };

@@ -3,9 +3,10 @@ import {dirname} from 'node:path';
 import {parentPort} from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 import type {Config} from '../common/config.ts';
-import {draftFile, labelCopy, openCopy} from './copy-file.ts';
+import {copyFile, draftFile, labelCopy, openCopy} from './copy-file.ts';
 import type {Copy, CopyContext, CopyPlan} from './copy-plan.ts';
 import {removeDatabase} from './database.ts';
+import {seal} from './seal.ts';
 
 export type CopyTask = {module: string; name: string; config: Config};
 export type CopyOutcome = 'unchanged' | 'drafted';
@@ -40,6 +41,7 @@ async function writeDraft(
     db.close();
     const handle = await open(file, 'r+');
     await handle.sync().finally(() => handle.close());
+    seal(file, copyFile(context.config, plan));
   } catch (error) {
     db.close();
     removeDatabase(file);

@@ -8,6 +8,7 @@ import {copyFile, draftFile, openCopy} from './copy-file.ts';
 import type {Copy, CopyPlan} from './copy-plan.ts';
 import type {CopyOutcome} from './copy-worker.ts';
 import {removeDatabase} from './database.ts';
+import {isIntact} from './seal.ts';
 
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 30 * 60 * 1000;
@@ -30,6 +31,9 @@ export class KeptCopy {
     private readonly config: Config,
     private readonly keeper: Keeper,
   ) {
+    if (!isIntact(copyFile(config, plan))) {
+      removeDatabase(copyFile(config, plan));
+    }
     this.current = openCopy(config, plan);
   }
 

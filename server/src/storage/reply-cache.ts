@@ -1,4 +1,5 @@
 import {join} from 'node:path';
+import {crc32} from 'node:zlib';
 import {Logger, type OnApplicationShutdown} from '@nestjs/common';
 import type {Database} from 'better-sqlite3';
 import {digest} from '../common/digest.ts';
@@ -6,7 +7,8 @@ import {isDamage, openDatabase, removeDatabase} from './database.ts';
 
 const MIGRATIONS = [
   `CREATE TABLE replies (
-     key TEXT PRIMARY KEY, fetchedAt INTEGER NOT NULL, bytes INTEGER NOT NULL, body TEXT NOT NULL);
+     key TEXT PRIMARY KEY, fetchedAt INTEGER NOT NULL, bytes INTEGER NOT NULL,
+     checksum INTEGER NOT NULL, body TEXT NOT NULL);
    CREATE INDEX replies_by_age ON replies (fetchedAt, bytes);`,
 ];
 const MAX_BYTES = 256 * 1024 * 1024;
@@ -30,22 +32,26 @@ export class ReplyCache implements OnApplicationShutdown {
   }
 
   get(url: string): Reply | undefined {
-    return this.attempt(db =>
+    const row = this.attempt(db =>
       db
-        .prepare<[string, number], Reply>(
-          'SELECT body, fetchedAt FROM replies WHERE key = ? AND fetchedAt > ?',
+        .prepare<[string, number], Reply & {checksum: number}>(
+          'SELECT body, fetchedAt, checksum FROM replies WHERE key = ? AND fetchedAt > ?',
         )
         .get(digest(url), Date.now() - KEEP_MS),
     );
+    return row && row.checksum === crc32(row.body)
+      ? {body: row.body, fetchedAt: row.fetchedAt}
+      : undefined;
   }
 
   set(url: string, {body, fetchedAt}: Reply): void {
     const bytes = Buffer.byteLength(body);
     this.attempt(db => {
-      db.prepare('REPLACE INTO replies VALUES (?, ?, ?, ?)').run(
+      db.prepare('REPLACE INTO replies VALUES (?, ?, ?, ?, ?)').run(
         digest(url),
         fetchedAt,
         bytes,
+        crc32(body),
         body,
       );
       this.bytesSinceTrim += bytes;
