@@ -9,6 +9,7 @@ import {Touchable} from './Touchable';
 const LOOKS = {
   primary: {ground: colors.accent, text: colors.title},
   secondary: {ground: colors.field, text: colors.title},
+  tinted: {ground: colors.accentTint, text: colors.accentText},
   danger: {ground: tones.danger.tint, text: tones.danger.text},
   plain: {ground: undefined, text: colors.accentText},
 };
