@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {colors, radius, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -10,6 +10,7 @@ import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {Touchable} from '../../ui/Touchable';
 import {SavedPlaces} from '../places/SavedPlaces';
+import {NearMe} from './NearMe';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -25,14 +26,17 @@ export function HomeScreen(): ReactElement {
         />
       }>
       <ScrollView contentContainerStyle={styles.page}>
-        <Touchable
-          onPress={() => navigation.navigate('Search')}
-          style={[layout.row, styles.search]}>
-          <Icon name="magnify" color={colors.secondary} />
-          <AppText color={colors.secondary} style={layout.fill}>
-            Search any New York City address
-          </AppText>
-        </Touchable>
+        <View style={layout.stack}>
+          <Touchable
+            onPress={() => navigation.navigate('Search')}
+            style={[layout.row, styles.search]}>
+            <Icon name="magnify" color={colors.secondary} />
+            <AppText color={colors.secondary} style={layout.fill}>
+              Search any New York City address
+            </AppText>
+          </Touchable>
+          <NearMe />
+        </View>
         <SavedPlaces
           editable
           whenEmpty={

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSavedPlaces} from '../../services/storage/places';
 import {layout} from '../../styles/layout';
+import {space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {ListRow} from '../../ui/ListRow';
@@ -22,7 +23,7 @@ export function SavedPlaces({whenEmpty, editable}: Props): ReactElement | null {
   }
   return (
     <View role="region" aria-label="Saved places">
-      <View style={layout.row}>
+      <View style={[layout.row, styles.heading]}>
         <AppText variant="heading" role="heading" style={layout.fill}>
           Saved places
         </AppText>
@@ -50,3 +51,6 @@ export function SavedPlaces({whenEmpty, editable}: Props): ReactElement | null {
     </View>
   );
 }
+
+// Lines the button's text up with the rows' ends.
+const styles = StyleSheet.create({heading: {marginRight: -space.s}});
