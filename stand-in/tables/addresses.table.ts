@@ -1,7 +1,6 @@
 import {strToU8, zipSync} from 'fflate';
 import {buildingAt, BUILDINGS, type Building} from '../city/buildings.ts';
 import type {PortalRow, Publication, Table} from '../portal/table.ts';
-import {footprintRow, footprintTable} from './footprints.table.ts';
 
 // prettier-ignore
 const SHORT: Record<string, string> = {
@@ -16,11 +15,6 @@ export const ONLY_IN_DIRECTORY: Building[] = [
   '41-13 JUNO STREET',
 ].map(buildingAt);
 
-const pointAt = ({lat, lon}: Building): object => ({
-  type: 'Point',
-  coordinates: [lon, lat],
-});
-
 /** "WEST 34 STREET" is "W  34 ST". */
 const pointSpelling = (street: string): string =>
   street
@@ -31,7 +25,7 @@ export const addressRow = (
   building: Building,
   cells: PortalRow = {},
 ): PortalRow => ({
-  the_geom: pointAt(building),
+  the_geom: {type: 'Point', coordinates: [building.lon, building.lat]},
   bin: building.bin,
   boroughcode: building.neighbourhood.borough.digit,
   zipcode: building.neighbourhood.zip,
@@ -59,17 +53,6 @@ export const addressTable: Table = {
     ),
 };
 
-export const footprintPointRow = (
-  building: Building,
-  cells: PortalRow = {},
-): PortalRow => footprintRow(building, {the_geom: pointAt(building), ...cells});
-
-export const footprintPointTable: Table = {
-  id: 'u9wf-3gbt',
-  columns: {...footprintTable.columns, the_geom: 'point'},
-  generate: () => BUILDINGS.map(building => footprintPointRow(building)),
-};
-
 const directoryRow = ({
   baseBbl,
   bin,
@@ -88,6 +71,7 @@ const directoryRow = ({
     .replace(/\d+/, number => number.padStart(4))
     .padEnd(32),
   addrtype: ' ',
+  parity: /[13579]$/.test(houseNumber) ? '1' : '2',
   zipcode: neighbourhood.zip,
 });
 

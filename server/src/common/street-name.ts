@@ -72,6 +72,7 @@ export const streetName = (text: string): string =>
     .toUpperCase()
     .replace(/[\s.]+/g, ' ')
     .trim()
+    .replace(/ SR(?= [NSEW]\w*$)/, ' SERVICE ROAD')
     .replace(SAINT, 'ST.')
     .split(' ')
     .map(readable)

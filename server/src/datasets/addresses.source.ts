@@ -4,7 +4,6 @@ import {code, geometry, text} from '../sources/column-types.ts';
 import {defineDataset} from '../sources/dataset.ts';
 import {atShape} from '../sources/position.ts';
 import {columns} from '../sources/soql.ts';
-import {footprints} from './footprints.source.ts';
 
 const column = columns({
   the_geom: geometry,
@@ -26,14 +25,6 @@ export const addressPoints = defineDataset({
   cadence: 'Weekly',
   columns: column,
   position: atShape(column.the_geom),
-});
-
-/** The footprints with a point for each outline, which makes a far smaller download. */
-export const footprintPoints = defineDataset({
-  ...footprints,
-  id: 'u9wf-3gbt',
-  name: 'Building center points',
-  use: 'The lot and the position of the building at an address',
 });
 
 export const addressDirectory: SourceInfo & {download: string} = {

@@ -1,4 +1,5 @@
 import type {Address} from '@city/contract';
+import {groupBy} from '../common/collections.ts';
 import {
   entriesSpanning,
   streetsOf,
@@ -30,10 +31,15 @@ function findLeads(
   parses: Parse[],
   fitterOf: (parse: Parse) => Fitter,
 ): Lead[] {
-  return parses.flatMap(parse => {
+  // Parses that differ only in the number share one pass over the streets.
+  const alike = groupBy(parses, parse =>
+    JSON.stringify({...parse, number: undefined}),
+  );
+  return [...alike.values()].flatMap(group => {
+    const [parse] = group;
     const fitOf = fitterOf(parse);
     const {boroughs} = parse.locality;
-    return books.map((book, bookRank) => {
+    return books.flatMap((book, bookRank) => {
       const lead: Lead = {
         parse,
         book,
@@ -50,7 +56,7 @@ function findLeads(
             (boroughs.length === 0 || boroughs.includes(street.borough));
         }
       }
-      return lead;
+      return group.map(member => ({...lead, parse: member}));
     });
   });
 }

@@ -1,29 +1,30 @@
 import {bblSchema, boroughOfDigit, usableBin, type Point} from '@city/contract';
 import type {Database} from 'better-sqlite3';
 import {streetName} from '../../common/street-name.ts';
-import {
-  addressPoints,
-  footprintPoints,
-} from '../../datasets/addresses.source.ts';
+import {addressPoints} from '../../datasets/addresses.source.ts';
+import {footprints} from '../../datasets/footprints.source.ts';
 import type {Row} from '../../sources/dataset.ts';
 import {pointOf} from '../../sources/position.ts';
-import {readHouseNumber, type NumberRange} from '../text/house-number.ts';
+import type {RowOf} from '../../sources/soql.ts';
+import {readRange, type NumberRange} from '../text/house-number.ts';
 
 /** Raise it when the tables change, or the way in which a number or a name is written. */
-export const BOOK_LAYOUT = '1';
+export const BOOK_LAYOUT = '2';
 
 const GARAGE_CODE = '5110';
-/** Wider than any range within one style of numbering. */
-const WIDEST_RANGE = 100_000;
 
-export type Building = Partial<Point> & {
-  bin: string;
-  bbl?: string;
-  garage: number;
+/** Without the outlines, which are most of the dataset's size. */
+export const LOT_COLUMNS = {
+  bin: footprints.columns.bin,
+  base_bbl: footprints.columns.base_bbl,
+  mappluto_bbl: footprints.columns.mappluto_bbl,
+  feature_code: footprints.columns.feature_code,
 };
 
+export type Building = {bin: string; bbl?: string; garage: number};
+
 /** A street is in the city's spelling, and a borough is its digit. */
-type Listing = Point & {
+export type Listing = Point & {
   range: NumberRange;
   borough?: string;
   street?: string;
@@ -35,27 +36,10 @@ export type BookWriter = {
   addListing(listing: Listing): void;
   addBuilding(building: Building): void;
   addPoints(rows: Row<typeof addressPoints>[]): void;
-  addFootprints(rows: Row<typeof footprintPoints>[]): void;
+  addFootprints(rows: RowOf<typeof LOT_COLUMNS>[]): void;
   /** Indexing once at the end is quicker than keeping an index in order. */
   finish(): void;
 };
-
-export function readRange(from: string, to: string): NumberRange | undefined {
-  const [low, top] = [readHouseNumber(from), readHouseNumber(to)];
-  if (!low) {
-    return undefined;
-  }
-  const high =
-    top && top.value >= low.value && top.value - low.value < WIDEST_RANGE
-      ? top
-      : low;
-  return {
-    low: low.value,
-    lowSuffix: low.suffix,
-    high: high.value,
-    highSuffix: high.suffix,
-  };
-}
 
 function listingOf(row: Row<typeof addressPoints>): Listing[] {
   const point = pointOf(addressPoints.position, row);
@@ -74,14 +58,13 @@ function listingOf(row: Row<typeof addressPoints>): Listing[] {
     : [];
 }
 
-function buildingOf(row: Row<typeof footprintPoints>): Building[] {
+function buildingOf(row: RowOf<typeof LOT_COLUMNS>): Building[] {
   const bin = usableBin(row.bin);
-  const {lat, lon} = pointOf(footprintPoints.position, row) ?? {};
   const bbl = [row.mappluto_bbl, row.base_bbl].find(
     lot => bblSchema.safeParse(lot).success,
   );
   return bin
-    ? [{bin, bbl, lat, lon, garage: Number(row.feature_code === GARAGE_CODE)}]
+    ? [{bin, bbl, garage: Number(row.feature_code === GARAGE_CODE)}]
     : [];
 }
 
@@ -89,7 +72,7 @@ function buildingOf(row: Row<typeof footprintPoints>): Building[] {
 export function bookWriter(db: Database): BookWriter {
   db.exec(`
     CREATE TABLE streets (id INTEGER PRIMARY KEY, borough TEXT NOT NULL, name TEXT NOT NULL);
-    CREATE TABLE buildings (bin INTEGER PRIMARY KEY, bbl TEXT, garage INTEGER NOT NULL, lat REAL, lon REAL);
+    CREATE TABLE buildings (bin INTEGER PRIMARY KEY, bbl TEXT, garage INTEGER NOT NULL);
     CREATE TABLE listings (
       street INTEGER NOT NULL, low INTEGER NOT NULL, low_suffix TEXT NOT NULL,
       high INTEGER NOT NULL, high_suffix TEXT NOT NULL,
@@ -102,8 +85,8 @@ export function bookWriter(db: Database): BookWriter {
   );
   // Where a house and its garage share a number, the house stands for both.
   const newBuilding = db.prepare(`
-    INSERT INTO buildings VALUES (?, ?, ?, ?, ?) ON CONFLICT DO UPDATE
-    SET (bbl, garage, lat, lon) = (excluded.bbl, excluded.garage, excluded.lat, excluded.lon) WHERE garage`);
+    INSERT INTO buildings VALUES (?, ?, ?) ON CONFLICT DO UPDATE
+    SET (bbl, garage) = (excluded.bbl, excluded.garage) WHERE garage`);
   const streetIds = new Map<string, number | bigint>();
 
   function addListing({
@@ -136,8 +119,8 @@ export function bookWriter(db: Database): BookWriter {
     }
   }
 
-  function addBuilding({bin, bbl, garage, lat, lon}: Building): void {
-    newBuilding.run(bin, bbl, garage, lat, lon);
+  function addBuilding({bin, bbl, garage}: Building): void {
+    newBuilding.run(bin, bbl, garage);
   }
 
   return {
@@ -150,7 +133,7 @@ export function bookWriter(db: Database): BookWriter {
       rows.flatMap(buildingOf).forEach(addBuilding),
     ),
     finish: () =>
-      db.exec(`CREATE INDEX streets_by_name ON streets (name);
+      db.exec(`CREATE INDEX listings_by_building ON listings (bin);
                CREATE INDEX listings_by_number ON listings (street, low, high);
                CREATE INDEX listings_by_position ON listings (lat, lon);`),
   };

@@ -22,7 +22,7 @@ export type Entry = NumberRange &
 const ENTRIES = `
   SELECT street AS streetId, name AS street, borough, zip, bin, bbl,
     low, low_suffix AS lowSuffix, high, high_suffix AS highSuffix,
-    round(listings.lat, 6) AS lat, round(listings.lon, 6) AS lon,
+    round(listings.lat, 7) AS lat, round(listings.lon, 7) AS lon,
     garage IS 1 OR low_suffix LIKE '%GARAGE' AS garage
   FROM listings JOIN streets ON streets.id = street LEFT JOIN buildings USING (bin)`;
 

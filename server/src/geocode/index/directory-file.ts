@@ -13,12 +13,13 @@ const COLUMNS = [
   'hhnd',
   'stname',
   'addrtype',
+  'parity',
   'zipcode',
 ] as const;
 /** Real and vanity addresses. The other types are place names and stand-ins for empty frontage. */
 const ADDRESS_TYPES = ['', 'V'];
 
-/** `lhnd` and `hhnd` are the low and the high house number. */
+/** `lhnd` and `hhnd` are the low and the high house number. `parity` is 0 for a range with odd and even numbers. */
 export type DirectoryRow = Record<(typeof COLUMNS)[number], string>;
 
 function wantedColumns(header: string[]): (string | false)[] {

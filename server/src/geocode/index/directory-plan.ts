@@ -1,22 +1,98 @@
+import {usableBin, type Point} from '@city/contract';
 import {streetName} from '../../common/street-name.ts';
+import {footprints} from '../../datasets/footprints.source.ts';
 import {refuseShrinkage} from '../../reading/shrinkage.ts';
-import {CityClient} from '../../sources/city-client.ts';
+import {Downloader} from '../../sources/downloader.ts';
+import {pointOf} from '../../sources/position.ts';
+import {rowsRequest} from '../../sources/soda-requests.ts';
+import {oneOf} from '../../sources/soql.ts';
 import type {Copy, CopyContext, CopyPlan} from '../../storage/copy-plan.ts';
+import {readRange} from '../text/house-number.ts';
 import {
   BOOK_LAYOUT,
   bookWriter,
-  readRange,
   type Building,
+  type Listing,
 } from './book-writer.ts';
+import type {Book} from './book.ts';
 import {readDirectory} from './directory-file.ts';
-import {pointsPlan} from './points-plan.ts';
+import {pointsPlan, type IndexSummary} from './points-plan.ts';
 
-function openPoints(context: CopyContext): Copy<{builtAt: number}> {
+/** Keeps a request's address under 8 KB. */
+const BINS_A_REQUEST = 300;
+
+/** The directory has no coordinates: `door` is another address point of the same building. */
+type Gap = Omit<Listing, keyof Point> & {bin: string; door?: Point};
+
+function openPoints(context: CopyContext): Copy<IndexSummary> {
   const points = context.open(pointsPlan);
   if (!points) {
     throw new Error('it waits for the address index');
   }
   return points;
+}
+
+async function findGaps(
+  city: Downloader,
+  points: Book,
+): Promise<{gaps: Gap[]; rowCount: number}> {
+  const bestDoor = points.prepare<unknown[], Point & {same: number}>(`
+    SELECT lat, lon, (name, low, low_suffix, high, high_suffix) = (?, ?, ?, ?, ?) AS same
+    FROM listings JOIN streets ON streets.id = street WHERE bin = ? ORDER BY same DESC LIMIT 1`);
+  const names = new Map<string, string>();
+  const gaps: Gap[] = [];
+  let rowCount = 0;
+  await readDirectory(city.client, row => {
+    rowCount++;
+    const [bin, range] = [usableBin(row.bin), readRange(row.lhnd, row.hhnd)];
+    // One range in six is a backyard garage, which nobody searches for.
+    if (!bin || !range || range.lowSuffix.endsWith('GARAGE')) {
+      return;
+    }
+    const name = names.get(row.stname) ?? streetName(row.stname);
+    names.set(row.stname, name);
+    const door = bestDoor.get(
+      name,
+      range.low,
+      range.lowSuffix,
+      range.high,
+      range.highSuffix,
+      bin,
+    );
+    const gap = {
+      range,
+      borough: row.boro,
+      street: row.stname,
+      zip: row.zipcode,
+      bin,
+      door,
+    };
+    if (!door?.same) {
+      gaps.push(gap);
+    }
+    if (row.parity === '0' && range.low < range.high) {
+      gaps.push({...gap, range: {...range, low: range.low + 1}});
+    }
+  });
+  return {gaps, rowCount};
+}
+
+async function findCentres(
+  city: Downloader,
+  bins: string[],
+): Promise<Map<string | undefined, Point | undefined>> {
+  const {bin, the_geom} = footprints.columns;
+  const centres = new Map<string | undefined, Point | undefined>();
+  for (let start = 0; start < bins.length; start += BINS_A_REQUEST) {
+    const where = oneOf(bin, bins.slice(start, start + BINS_A_REQUEST));
+    const {rows} = await city.get(
+      rowsRequest(footprints, {bin, the_geom}, {where}),
+    );
+    rows.forEach(row =>
+      centres.set(row.bin, pointOf(footprints.position, row)),
+    );
+  }
+  return centres;
 }
 
 /** The directory's ranges that the points lack. As a copy of its own, it fails and is retried alone. */
@@ -29,52 +105,44 @@ export const directoryPlan: CopyPlan<{rowCount: number}> = {
   // The portal does not date the file, so it is read again with each new index.
   version: async context => String(openPoints(context).summary.builtAt),
   async build(db, context) {
-    const points = openPoints(context).db;
-    const findBuilding = points.prepare<string, Building>(
-      'SELECT * FROM buildings WHERE bin = ?',
-    );
-    const findPoint = points.prepare(`
-      SELECT 1 FROM streets CROSS JOIN listings ON street = streets.id
-      WHERE name = ? AND bin = ? AND (low, low_suffix, high, high_suffix) = (@low, @lowSuffix, @high, @highSuffix)`);
+    const {db: points, summary} = openPoints(context);
     const writer = bookWriter(db);
-    const names = new Map<string, string>();
-    let rowCount = 0;
-    db.exec('BEGIN');
-    // Outside a transaction, each of two million look-ups would lock the file anew.
+    if (summary.points === 0) {
+      return {rowCount: 0};
+    }
+    const city = new Downloader(context.config);
+    // Outside a transaction, each of a million look-ups would lock the file anew.
     points.exec('BEGIN');
-    await readDirectory(
-      new CityClient(context.config),
-      ({boro, bin, lhnd, hhnd, stname, zipcode}) => {
-        rowCount++;
-        const name = names.get(stname) ?? streetName(stname);
-        names.set(stname, name);
-        const range = readRange(lhnd, hhnd);
-        const building =
-          range && !findPoint.get(name, bin, range)
-            ? findBuilding.get(bin)
-            : undefined;
-        // The directory has no coordinates, so a range without a building cannot be placed.
-        if (range && building?.lat && building.lon) {
-          const {lat, lon} = building;
-          writer.addBuilding(building);
-          writer.addListing({
-            range,
-            borough: boro,
-            street: stname,
-            zip: zipcode,
-            bin,
-            lat,
-            lon,
-          });
-        }
-      },
-    );
-    db.exec('COMMIT');
+    const {gaps, rowCount} = await findGaps(city, points);
     const previous = context.open(directoryPlan);
     refuseShrinkage(
       rowCount,
       previous && {...previous.summary, checkedAt: previous.checkedAt},
     );
+
+    const findBuilding = points.prepare<string, Building>(
+      'SELECT * FROM buildings WHERE bin = ?',
+    );
+    const doorless = gaps.filter(
+      ({door, bin}) => !door && findBuilding.get(bin),
+    );
+    const centres = await findCentres(city, [
+      ...new Set(doorless.map(({bin}) => bin)),
+    ]);
+    db.transaction(() => {
+      for (const {door, ...gap} of gaps) {
+        const [point, building] = [
+          door ?? centres.get(gap.bin),
+          findBuilding.get(gap.bin),
+        ];
+        if (point) {
+          writer.addListing({...gap, ...point});
+        }
+        if (building) {
+          writer.addBuilding(building);
+        }
+      }
+    })();
     writer.finish();
     return {rowCount};
   },

@@ -1,10 +1,8 @@
 import type {Address} from '@city/contract';
 import Sqlite from 'better-sqlite3';
 import {Refusal} from '../../common/refusal.ts';
-import {
-  addressPoints,
-  footprintPoints,
-} from '../../datasets/addresses.source.ts';
+import {addressPoints} from '../../datasets/addresses.source.ts';
+import {footprints} from '../../datasets/footprints.source.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {
   and,
@@ -15,7 +13,7 @@ import {
   type Condition,
 } from '../../sources/soql.ts';
 import {writeDigits} from '../text/house-number.ts';
-import {bookWriter} from './book-writer.ts';
+import {bookWriter, LOT_COLUMNS} from './book-writer.ts';
 import type {Book} from './book.ts';
 
 /** An address is of use without its lot, so it does not wait long for one. */
@@ -74,8 +72,8 @@ export async function searchLive(
     if (bins.length > 0) {
       const lots = await inquiry
         .within(LOT_WAIT_MS)
-        .rows(footprintPoints, {
-          where: oneOf(footprintPoints.columns.bin, bins.sort()),
+        .select(footprints, LOT_COLUMNS, {
+          where: oneOf(LOT_COLUMNS.bin, bins.sort()),
         });
       writer.addFootprints(lots ?? []);
     }

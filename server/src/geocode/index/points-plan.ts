@@ -1,15 +1,13 @@
-import {
-  addressPoints,
-  footprintPoints,
-} from '../../datasets/addresses.source.ts';
+import {addressPoints} from '../../datasets/addresses.source.ts';
+import {footprints} from '../../datasets/footprints.source.ts';
 import {refuseShrinkage} from '../../reading/shrinkage.ts';
 import {Downloader} from '../../sources/downloader.ts';
 import type {CopyPlan} from '../../storage/copy-plan.ts';
-import {BOOK_LAYOUT, bookWriter} from './book-writer.ts';
+import {BOOK_LAYOUT, bookWriter, LOT_COLUMNS} from './book-writer.ts';
 
-type Summary = {points: number; footprints: number; builtAt: number};
+export type IndexSummary = {points: number; lots: number; builtAt: number};
 
-export const pointsPlan: CopyPlan<Summary> = {
+export const pointsPlan: CopyPlan<IndexSummary> = {
   name: 'address-index',
   module: import.meta.url,
   layout: BOOK_LAYOUT,
@@ -17,7 +15,7 @@ export const pointsPlan: CopyPlan<Summary> = {
   async build(db, context) {
     const city = new Downloader(context.config);
     const writer = bookWriter(db);
-    const [points, footprints] = await Promise.all([
+    const [points, lots] = await Promise.all([
       city.everyRow(addressPoints, {
         select: addressPoints.columns,
         onPage(rows, done, total) {
@@ -25,8 +23,8 @@ export const pointsPlan: CopyPlan<Summary> = {
           context.progress(done, total);
         },
       }),
-      city.everyRow(footprintPoints, {
-        select: footprintPoints.columns,
+      city.everyRow(footprints, {
+        select: LOT_COLUMNS,
         onPage: writer.addFootprints,
       }),
     ]);
@@ -34,9 +32,9 @@ export const pointsPlan: CopyPlan<Summary> = {
     if (previous) {
       const {summary, checkedAt} = previous;
       refuseShrinkage(points, {rowCount: summary.points, checkedAt});
-      refuseShrinkage(footprints, {rowCount: summary.footprints, checkedAt});
+      refuseShrinkage(lots, {rowCount: summary.lots, checkedAt});
     }
     writer.finish();
-    return {points, footprints, builtAt: Date.now()};
+    return {points, lots, builtAt: Date.now()};
   },
 };

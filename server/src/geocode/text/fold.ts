@@ -50,6 +50,7 @@ export const CARDINALS = new Map(
 const NAMESAKES = new Map([
   ['SAINT', 'STREET'],
   ['DOCTOR', 'DRIVE'],
+  ['SR', 'SERVICEROAD'],
 ]);
 const FILLERS = new Set(['OF', 'THE', 'JR', 'JUNIOR']);
 const DIRECTIONS = new Set(['NORTH', 'SOUTH', 'EAST', 'WEST', 'SOUTHWEST']);
@@ -77,6 +78,7 @@ export const plainText = (text: string): string =>
     .replace(/[\r\n;]/g, ',')
     .replace(/[\s."“”]+/g, ' ')
     .toUpperCase()
+    .replace(/(?<=\d) (?=(TH|ND)\b|(ST|RD) (AVE?|AVENUE|STREET)\b)/g, '')
     .trim();
 
 /** Splits plain text, "W34THST" included. A comma counts as a word. */
@@ -123,8 +125,11 @@ export const keyOf = (words: string[]): string => joinKey(fold(words));
 /** How a key may begin if the last word is unfinished. */
 export function keyBeginnings(words: string[]): string[] {
   const [head, last = ''] = [words.slice(0, -1), words.at(-1)];
-  const finished = [...ORDINALS.keys(), ...NAMESAKES.keys(), ...FILLERS]
-    .filter(word => word.startsWith(last))
+  // These words fold to something that does not begin as they do.
+  const disguised =
+    head.at(-1) === 'OF' ? ['THE'] : [...ORDINALS.keys(), 'SAINT'];
+  const finished = disguised
+    .filter(word => last.length > 1 && word.startsWith(last))
     .map(word => keyOf([...head, word]));
   return [...new Set([keyOf(words), keyOf(head) + last, ...finished])].filter(
     Boolean,
@@ -133,15 +138,21 @@ export function keyBeginnings(words: string[]): string[] {
 
 const digitsOf = (key: string): string => key.replace(/[^\d#]/g, '');
 
+/** True of any one slip, and much quicker to test. */
+function halfIsIntact(typed: string, key: string): boolean {
+  const half = Math.floor((typed.length - 1) / 2);
+  // The second half is often just STREET, so there the beginning must also agree or be the slip.
+  return typed[0] === key[0]
+    ? key.startsWith(typed.slice(0, half)) || key.endsWith(typed.slice(-half))
+    : key.endsWith(typed.slice(2));
+}
+
 /** One letter added, dropped, changed or swapped. A wrong digit is another street, not a slip. */
 export function oneSlipApart(typed: string, key: string): boolean {
-  // One slip leaves one of the ends intact, which is much quicker to test.
-  const end = Math.floor((typed.length - 1) / 2);
   return (
     typed.length > 4 &&
     Math.abs(typed.length - key.length) <= 1 &&
-    (key.startsWith(typed.slice(0, end)) || key.endsWith(typed.slice(-end))) &&
-    (typed[0] === key[0] || key.endsWith(typed.slice(2))) &&
+    halfIsIntact(typed, key) &&
     digitsOf(typed) === digitsOf(key) &&
     levenshtein(typed, key).steps <= 1
   );

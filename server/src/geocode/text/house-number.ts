@@ -10,6 +10,8 @@ export type NumberRange = {
 };
 
 const HYPHENATED = 1_000_000;
+/** Wider than any range within one style of numbering. */
+const WIDEST_RANGE = 100_000;
 
 export const hyphenated = (block: number, house: number): number =>
   HYPHENATED + block * 1000 + house;
@@ -20,7 +22,7 @@ export const foldSuffix = (suffix: string): string =>
     .join(' ');
 
 /** Reads a number as the city writes it: "350", "108-005", "39-06A", "120 1/2". */
-export function readHouseNumber(text: string): HouseNumber | undefined {
+function readHouseNumber(text: string): HouseNumber | undefined {
   const [, first, second, suffix = ''] =
     /^\s*(\d{1,5})(?:-(\d{1,3}))?(?!\d)(.*)$/.exec(text) ?? [];
   return first === undefined
@@ -31,6 +33,23 @@ export function readHouseNumber(text: string): HouseNumber | undefined {
           : Number(first),
         suffix: foldSuffix(suffix),
       };
+}
+
+export function readRange(from: string, to: string): NumberRange | undefined {
+  const [low, top] = [readHouseNumber(from), readHouseNumber(to)];
+  if (!low) {
+    return undefined;
+  }
+  const high =
+    top && top.value >= low.value && top.value - low.value < WIDEST_RANGE
+      ? top
+      : low;
+  return {
+    low: low.value,
+    lowSuffix: low.suffix,
+    high: high.value,
+    highSuffix: high.suffix,
+  };
 }
 
 export function writeDigits(value: number, houseDigits = 2): string {

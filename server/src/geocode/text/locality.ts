@@ -1,5 +1,6 @@
 import {BOROUGH_NAMES, BOROUGHS, type Borough} from '@city/contract';
 import {groupBy} from '../../common/collections.ts';
+import {UNIT_WORDS} from './asides.ts';
 import {keyBeginnings, keyOf, keyOfName, oneSlipApart} from './fold.ts';
 import {
   BORDER_TOWNS,
@@ -61,6 +62,7 @@ const OURS = [
   ...BOROUGHS.flatMap(code => named('borough', BOROUGH_SPELLINGS[code], code)),
   ...BOROUGHS.flatMap(code => named('district', DISTRICTS[code], code)),
   ...named('new-york', ['New York', 'NY']),
+  ...named('nothing', UNIT_WORDS),
   ...named('city', ['New York City', 'NYC']),
   ...named('nothing', [
     'New York State',
@@ -81,10 +83,8 @@ const FULL_BOROUGHS = BOROUGHS.flatMap(code =>
 function recognise(words: string[], first: boolean, last: boolean): Mention[] {
   const key = keyOf(words);
   // Straight after the street, MN is Manhattan and MA its beginning. After a town they are states.
-  if (key === 'MN' || key === 'MA') {
-    return [
-      first ? {kind: 'borough', key, borough: 'MN'} : {kind: 'state', key},
-    ];
+  if (first && (key === 'MN' || key === 'MA')) {
+    return [{kind: key === 'MN' ? 'borough' : 'nothing', key, borough: 'MN'}];
   }
   const whole =
     KNOWN.get(key) ??
@@ -151,9 +151,7 @@ export function readLocality(words: string[]): Locality {
   const surelyCity =
     has('borough') || has('city') || has('zip') || all('new-york').length > 1;
   // With no comma before it, an unknown word may be the rest of the street's name.
-  const unknown =
-    has('unknown') &&
-    !(surelyCity && (words[0] === ',' || mentions[0]?.kind !== 'unknown'));
+  const unknown = has('unknown') && !(surelyCity && words[0] === ',');
   const outside =
     has('state') || (zip && !zip.borough) || (has('town') && !surelyCity);
   const boroughs = (['borough', 'zip', 'district', 'nothing'] as const)
@@ -175,6 +173,4 @@ export const endsWithNeighbour = (words: string[]): boolean =>
   )?.kind === 'town';
 
 export const beginsWithPlace = (words: string[]): boolean =>
-  !['nothing', 'unknown', undefined].includes(
-    mentionsIn(words, false)[0]?.kind,
-  ) && words[0] !== 'MA';
+  !['nothing', 'unknown', undefined].includes(mentionsIn(words)[0]?.kind);

@@ -23,7 +23,7 @@ export const DISTRICTS: Record<Borough, string[]> = {
     Times Square, Tribeca, Tudor City, Turtle Bay, Two Bridges, UES, Upper East Side, Upper Manhattan,
     Upper West Side, Uptown, UWS, Washington Heights, West Harlem, West Village, Yorkville`),
   BX: list(`Allerton, Baychester, Bedford Park, Belmont, Castle Hill, City Island, Claremont, Clason Point,
-    Co-op City, Concourse, Concourse Village, Country Club, East Tremont, Edenwald, Fieldston, Fordham,
+    Co-op City, Concourse Village, Country Club, East Tremont, Edenwald, Fieldston, Fordham,
     Harding Park, Highbridge, Hunts Point, Kingsbridge, Kingsbridge Heights, Longwood, Melrose, Morris Heights,
     Morris Park, Morrisania, Mott Haven, Mount Eden, Mount Hope, North Riverdale, Norwood, Parkchester,
     Pelham Bay, Pelham Gardens, Pelham Parkway, Port Morris, Riverdale, Schuylerville, Soundview, South Bronx,
@@ -65,9 +65,10 @@ export const NEIGHBOURS: string[] =
   Albany, Bayonne, Boston, Fort Lee, Great Neck, Hempstead, Hoboken, Jersey City, Long Beach, Mount Vernon,
   New Rochelle, Newark, Pelham, Philadelphia, Stamford, Union City, Valley Stream, Weehawken, White Plains, Yonkers`);
 
+/** Without NE, which also begins New York. A town in Nebraska is outside by its name. */
 export const OTHER_STATES: string[] =
   list(`AL, AK, AZ, AR, CA, CO, CT, DE, DC, FL, GA, HI, ID, IL, IN, IA, KS,
-  KY, LA, ME, MD, MA, MI, MN, MS, MO, MT, NE, NV, NH, NJ, NM, NC, ND, OH, OK, OR, PA, PR, RI, SC, SD, TN, TX, UT,
+  KY, LA, ME, MD, MA, MI, MN, MS, MO, MT, NV, NH, NJ, NM, NC, ND, OH, OK, OR, PA, PR, RI, SC, SD, TN, TX, UT,
   VT, VA, WA, WV, WI, WY, Alabama, Alaska, Arizona, Arkansas, California, Colorado, Connecticut, Delaware,
   Florida, Georgia, Hawaii, Idaho, Illinois, Indiana, Iowa, Kansas, Kentucky, Louisiana, Maine, Maryland,
   Massachusetts, Michigan, Minnesota, Mississippi, Missouri, Montana, Nebraska, Nevada, New Hampshire,

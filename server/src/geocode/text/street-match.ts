@@ -6,7 +6,6 @@ import {
   joinKey,
   keyBeginnings,
   keyOf,
-  keyOfName,
   oneSlipApart,
 } from './fold.ts';
 import {aliasesOf} from './street-aliases.ts';
@@ -24,6 +23,9 @@ const SHORTENINGS: ((words: string[]) => string[][])[] = [
   // West 34 Street: "34 Street" and "34 Street West".
   ([first = '', ...rest]) =>
     isDirection(first) && rest.length > 1 ? [rest, [...rest, first]] : [],
+  // Beach 25 Street: "B 25 Street".
+  ([first, ...rest]) =>
+    first === 'BEACH' && Number(rest[0]) ? [['B', ...rest]] : [],
   // Park Avenue South: "Park South".
   words => [words.filter((word, index) => index === 0 || !isStreetType(word))],
 ];
@@ -32,9 +34,12 @@ const withoutInitials = (name: string): string =>
   name.replace(/ [A-Z](?= \S+ )/g, '');
 
 export function streetKeys(borough: Borough, name: string): StreetKeys {
-  const names = [name, ...aliasesOf(borough, keyOfName(name))]
-    .flatMap(full => [full, withoutInitials(full)])
-    .map(foldName);
+  const spellings = new Set([name, withoutInitials(name)]);
+  const own = Array.from(spellings, foldName);
+  const names = [
+    ...own,
+    ...aliasesOf(borough, joinKey(own[0] ?? [])).map(foldName),
+  ];
   const whole = new Set(names.map(joinKey));
   const forms = SHORTENINGS.reduce(
     (all, shorten) => [...all, ...all.flatMap(shorten)],

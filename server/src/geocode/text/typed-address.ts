@@ -1,4 +1,5 @@
 import type {MissingPart, NoMatch} from '@city/contract';
+import {withoutAsides} from './asides.ts';
 import {fold, isDirection, isStreetType, plainText, wordsOf} from './fold.ts';
 import {
   beginsWithPlace,
@@ -22,37 +23,11 @@ export type Miss = {noMatch: NoMatch; missingPart?: MissingPart};
 /** `miss` is the answer if no parse finds anything. */
 export type TypedAddress = {parses: Parse[]; miss: Miss};
 
-const UNIT_NAME =
-  '(?:[A-Z]{0,3}-?\\d{1,4}(?:-?[A-Z]{1,2}|-\\d{1,3})?|PH-?[A-Z]|[A-Z]{1,2})\\b';
-const ASIDES = [
-  /\([^)]*\)?/g,
-  /\b(?:\d+(?:ST|ND|RD|TH)|FIRST|SECOND|THIRD|GROUND|TOP) (?:FLOOR|FLR|FL)\b(?! \d{1,3}\b)/g,
-  new RegExp(
-    `(?:\\b(?:APARTMENT|APT|UNIT|SUITE|STE|ROOM|RM|FLOOR|FLR|BLDG|PENTHOUSE|PH)(?![A-Z])|#)[ #:-]*(?:${UNIT_NAME})?`,
-    'g',
-  ),
-  /\b(?:FL ?\d{1,3}|BASEMENT|BSMT)\b/g,
-  /(?<=\d.* (?:ST|STREET|AVE|AVENUE))\b[ ,]+(?:REAR|FRONT)\b/g,
-  /(?<=^\d\S* .+) (?:AT|@|BETWEEN|BTWN|NEAR|CORNER OF) [^,]*/g,
-];
 const CORNER = /[&@]|\b(?:AND|AT)\b|[A-Z] ?\//;
 const WHOLE_NAMES = ['BROADWAY', 'BOWERY', 'CONCOURSE'];
-/** No street has more words, and the limit keeps a long text cheap. */
+// No address has more words, and the limits keep a long text cheap.
 const MOST_STREET_WORDS = 9;
-
-/** Drops apartments, floors, cross streets, and a name before the address. */
-function withoutAsides(plain: string): string {
-  const text = plain
-    .replace(/^(?:#|NO ) ?(?=\d[\d-]* )/, '')
-    .replace(/\b(?:N Y C|N [YJ]|U S A)\b/g, initials =>
-      initials.replaceAll(' ', ''),
-    );
-  // A lone word after the number begins a street: "30 Ste" is Steinway, not a suite.
-  const bare = /^[\d-]+ [A-Z]+$/.test(text)
-    ? text
-    : ASIDES.reduce((rest, aside) => rest.replace(aside, ','), text);
-  return bare.replace(/^\D*, ?(?=\d\S* .*[A-Z])|^[ ,]+/, '');
-}
+const MOST_WORDS = 30;
 
 const endsAStreet = (words: string[], index: number): boolean =>
   WHOLE_NAMES.includes(fold(words.slice(index, index + 1)).join()) ||
@@ -62,27 +37,34 @@ const endsAStreet = (words: string[], index: number): boolean =>
 const streetWords = (rest: string): string[] =>
   wordsOf(rest.replace(/^[ ,]+/, ''));
 
+/** "Park Ave S" is not apartment S on Park Avenue, nor "E Tremont" East Street in Tremont. */
+function mayEndThere(street: string[], tail: string[]): boolean {
+  const [next = ','] = tail;
+  if (next === ',') {
+    return true;
+  }
+  if (street.every(isDirection)) {
+    return false;
+  }
+  const complete = street.some((_, index) => endsAStreet(street, index));
+  return (
+    (complete ? !isDirection(next) : /^\d+[A-Z]$/.test(next)) ||
+    beginsWithPlace(tail)
+  );
+}
+
 function divisions(words: string[]): Omit<Parse, 'number'>[] {
-  const comma = [...words, ','].indexOf(',');
-  return words
-    .slice(0, Math.min(comma, MOST_STREET_WORDS))
-    .flatMap((last, index) => {
-      const [street, tail] = [
-        words.slice(0, index + 1),
-        words.slice(index + 1),
-      ];
-      const locality = readLocality(tail);
-      const [next = ','] = tail;
-      // "Park Ave S" is not apartment S on Park Avenue, nor "W 34" apartment 34 on West Street.
-      const continues = street.some((_, at) => endsAStreet(street, at))
-        ? isDirection(next)
-        : next !== ',';
-      const unfinished =
-        tail.length === 0 || (last.length > 2 && !isDirection(last));
-      return locality.where === 'city' && (!continues || beginsWithPlace(tail))
-        ? [{street, unfinished, locality}]
-        : [];
-    });
+  const longest =
+    words.length > MOST_WORDS
+      ? 0
+      : Math.min([...words, ','].indexOf(','), MOST_STREET_WORDS);
+  return words.slice(0, longest).flatMap((last, index) => {
+    const [street, tail] = [words.slice(0, index + 1), words.slice(index + 1)];
+    const locality = mayEndThere(street, tail) ? readLocality(tail) : undefined;
+    const unfinished =
+      tail.length === 0 || (last.length > 2 && !isDirection(last));
+    return locality?.where === 'city' ? [{street, unfinished, locality}] : [];
+  });
 }
 
 /** Where the street ends, judged by its form alone, since it may be no street of ours. */
@@ -94,7 +76,7 @@ function afterStreet(words: string[]): string[] {
       (index > 0 &&
         endsAStreet(words, index - 1) &&
         !isDirection(word) &&
-        !isStreetType(word)) ||
+        (word === 'CT' || !isStreetType(word))) ||
       (index > 1 &&
         endsAStreet(words, index - 2) &&
         isDirection(words[index - 1]) &&
@@ -112,11 +94,15 @@ function explainMiss(text: string, rest: string | undefined): Miss {
     rest !== undefined &&
     !(street.length === 1 && isStreetType(street[0])) &&
     !CORNER.test(text);
-  const {where, onlyZips} = readLocality(tail);
+  // No house number looks like the ZIP codes of New Jersey and New England.
+  const {where, onlyZips} = readLocality(
+    /^0\d{4}$/.test(text) ? [text] : [',', ...tail],
+  );
+  const otherTown = where === 'unknown' && !isStreetType(tail.at(-1));
   if (
     where === 'outside' ||
     endsWithNeighbour(words) ||
-    (numbered && (where === 'unknown' || onlyZips))
+    (numbered && (otherTown || onlyZips))
   ) {
     return {noMatch: 'outside-city'};
   }

@@ -12,6 +12,8 @@ export type TypedNumber = HouseNumber & {
 type Start = Omit<TypedNumber, 'suffix'> & {rest: string};
 
 const WIDEST_TYPED_RANGE = 40;
+/** As in "189 1/2 A". */
+const MOST_SUFFIXES = 2;
 const SUFFIX = /^[ -]?(\d\/\d|[A-Z]\b|REAR\b|FRONT\b|GAR(?:AGE)?\b)/;
 const NOT_AN_ORDINAL = '(?![\\d/]|(?:ST|ND|RD|TH)\\b)';
 const FIRST_PART = new RegExp(`^(\\d{1,6})${NOT_AN_ORDINAL}(.*)`);
@@ -67,7 +69,7 @@ function withSuffixes(
   ];
   return [
     ...(mustBeSuffix ? [] : [asItIs]),
-    ...(taken
+    ...(taken && suffix.split(' ').length <= MOST_SUFFIXES
       ? withSuffixes(
           {...number, rest: rest.slice(taken.length)},
           `${suffix} ${next}`,
