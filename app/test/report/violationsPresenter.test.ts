@@ -55,8 +55,24 @@ const lines = ({blocks}) =>
 test('it leads with the open count and the worst class', () => {
   const view = present({summary: TWELVE_OPEN, homes: 8});
   expect(view.line).toBe('12 open violations, 2 immediately hazardous');
-  expect(view.detail).toBe('2 are immediately hazardous. 5 more are closed.');
+  expect(view.detail).toBe(
+    '2 are immediately hazardous. 5 closed violations are on file.',
+  );
   expect(lines(view)['Open per home']).toBe('1.5');
+});
+
+test('the top rows do not repeat one order while others are as serious', () => {
+  const items = [
+    ['Lead', 'immediate'],
+    ['Lead', 'immediate'],
+    ['Lead', 'immediate'],
+    ['Mice', 'immediate'],
+    ['Paint', 'minor'],
+  ].map(([title, hazard]) => ({title, hazard, status: 'open'}));
+  const {rows} = present({summary: TWELVE_OPEN, items}).blocks.find(
+    ({heading}) => heading === 'Most serious',
+  );
+  expect(rows.map(({title}) => title)).toEqual(['Lead', 'Mice', 'Lead']);
 });
 
 test('a small rate per home is never rounded to zero', () => {
@@ -68,7 +84,7 @@ test('a small rate per home is never rounded to zero', () => {
 test('with a main source down, every figure is a lower limit', () => {
   const view = present({summary: TWELVE_OPEN, homes: 8, sources: ONE_DOWN});
   expect(view.detail).toBe(
-    'At least 2 are immediately hazardous. At least 5 more are closed.',
+    'At least 2 are immediately hazardous. At least 5 closed violations are on file.',
   );
   expect(lines(view)['Open per home']).toBe('At least 1.5');
 });
@@ -131,6 +147,9 @@ test('only a vacate order in force is a warning, even with a main source down', 
     'A vacate order is in force. The city has barred people from living in 2 homes since Nov 26, 2026 (fire damage).',
   );
   expect(warning(false)).toBeUndefined();
+  expect(present({history: {vacateOrders: [{inForce: true}]}}).line).toBe(
+    'No open violations, but a vacate order is in force',
+  );
 });
 
 test.each([

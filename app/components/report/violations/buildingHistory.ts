@@ -85,7 +85,7 @@ export function buildingHistory(
     {
       type: 'facts',
       heading: 'Who runs it',
-      facts: ownership(history.registrations, reader),
+      facts: ownership(history, reader),
     },
   ]);
 }

@@ -1,8 +1,8 @@
-import {HAZARDS, type ReportPart} from '@city/contract';
+import {HAZARDS, type ReportPart, type ViolationRecord} from '@city/contract';
 import {compact} from '../../../common/lists';
 import {counted, formatNumber} from '../../../common/numbers';
 import type {Block, Fact} from '../model/blocks';
-import {previewRows, topBars} from '../model/phrases';
+import {previewRows} from '../model/phrases';
 import type {Reader} from '../model/presenter';
 import {missingSources} from '../model/sourceLines';
 import {age, dollars, HAZARD_BADGES, violationRow} from './violationRow';
@@ -26,7 +26,8 @@ function perHome(part: Part, homes: number): Fact | undefined {
     note: `The building has ${counted(homes, 'home')}.`,
   };
   if (rate >= 0.1) {
-    return {...fact, value: orMore(part, formatNumber(rate))};
+    const shown = isIncomplete(part) ? Math.floor(rate * 10) / 10 : rate;
+    return {...fact, value: orMore(part, formatNumber(shown))};
   }
   return isIncomplete(part) ? undefined : {...fact, value: 'Under 0.1'};
 }
@@ -58,6 +59,18 @@ function figures(part: Part, reader: Reader): Fact[] {
   ]);
 }
 
+/** Still worst first, but an order repeated in many homes gives way to others of its class. */
+function varied(open: ViolationRecord[]): ViolationRecord[] {
+  return HAZARDS.flatMap(hazard => {
+    const ofClass = open.filter(item => item.hazard === hazard);
+    const titles = ofClass.map(({title}) => title);
+    return [
+      ...ofClass.filter(({title}, index) => titles.indexOf(title) === index),
+      ...ofClass.filter(({title}, index) => titles.indexOf(title) < index),
+    ];
+  });
+}
+
 export function openViolations(part: Part, reader: Reader): Block[] {
   const {count, byHazard, byTopic, inEnforcementProgram} = part.summary;
   const facts = figures(part, reader);
@@ -77,14 +90,16 @@ export function openViolations(part: Part, reader: Reader): Block[] {
       })),
     },
     count > FEW && {
-      type: 'bars',
+      type: 'text',
       heading: 'What is wrong',
-      bars: topBars(byTopic),
+      text: byTopic
+        .map(topic => `${topic.type}\u00a0(${formatNumber(topic.count)})`)
+        .join(', '),
     },
     facts.length > 0 && {type: 'facts', facts},
     previewRows(
       count > FEW ? 'Most serious' : 'Open now',
-      part.items.filter(({status}) => status === 'open'),
+      varied(part.items.filter(({status}) => status === 'open')),
       item => violationRow(item, reader),
       FEW,
     ),

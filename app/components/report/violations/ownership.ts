@@ -1,4 +1,4 @@
-import type {Extra, Registration} from '@city/contract';
+import type {BuildingHistory, Registration} from '@city/contract';
 import {formatDay} from '../../../common/dates';
 import type {Fact} from '../model/blocks';
 import type {Reader} from '../model/presenter';
@@ -31,7 +31,7 @@ function registered({date, validThrough}: Registration, {now}: Reader): Fact {
 }
 
 export function ownership(
-  registrations: Extra<Registration[]>,
+  {registrations, isPublicHousing}: BuildingHistory,
   reader: Reader,
 ): Fact[] {
   const label = 'Registration';
@@ -42,6 +42,9 @@ export function ownership(
     return [{label, value: 'Not published yet'}];
   }
   const [latest] = registrations;
+  if (!latest && isPublicHousing) {
+    return [{label: 'Landlord', value: 'NYC Housing Authority'}];
+  }
   return latest
     ? [
         companies(

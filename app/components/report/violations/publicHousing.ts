@@ -17,7 +17,7 @@ const describe = ({
 }: PublicHousingViolations): Finding => ({
   subtitle: dotted(
     `${count > 0 ? formatNumber(count) : 'None'} from court-ordered inspections`,
-    immediate > 0 && `${formatNumber(immediate)} immediately hazardous`,
+    immediate > 0 && `${formatNumber(immediate)}\u00a0immediately hazardous`,
   ),
   meta:
     count > 0

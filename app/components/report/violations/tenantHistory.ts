@@ -25,7 +25,7 @@ export const describeComplaints = ({
 
 function infestation({infested, homes}: BedbugFiling): string {
   if (!infested) {
-    return infested === 0 ? 'None reported' : 'Filed without a figure';
+    return infested === 0 ? 'None, says the owner' : 'Filed without a figure';
   }
   return homes && homes >= infested
     ? `In ${formatNumber(infested)} of ${counted(homes, 'home')}`
@@ -43,9 +43,9 @@ export function describeBedbugs(filings: BedbugFiling[]): Finding {
     meta:
       latest &&
       dotted(
-        `${filingYear(latest)}, says the owner`,
+        filingYear(latest),
         infestedYears > 0 &&
-          `found in ${counted(infestedYears, 'earlier year')}`,
+          `infested in ${counted(infestedYears, 'earlier year')}`,
       ),
     details: filings.map(filing => ({
       label: filingYear(filing),

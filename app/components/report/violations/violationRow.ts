@@ -49,7 +49,7 @@ export function violationRow(record: ViolationRecord, reader: Reader): RowView {
     subtitle: detail,
     meta: dotted(open && standing, found),
     badge: open ? hazard : {text: status, tone: 'neutral'},
-    tags: [status, hazard.text, topic],
+    tags: compact([status, open && hazard.text, topic]),
     link: sourceLink(record),
     details: facts({
       Status: closedAt ? `Closed on ${formatDay(closedAt)}` : standing,

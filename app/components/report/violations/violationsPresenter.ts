@@ -30,18 +30,18 @@ const NOTES = [
   '“Immediate hazard” is the city’s class C or class 1, “Hazardous” its class B or 2, and “Minor” its class A or 3. Orders, and most buildings department violations, have no class.',
 ];
 
-function lead(part: Part): Lead {
+function lead(part: Part, vacated: boolean): Lead {
   const {
     count,
     closedCount,
     byHazard: {immediate},
   } = part.summary;
-  const {isPublicHousing} = part.history;
+  const {isPublicHousing, publicHousingViolations: inspected} = part.history;
   const detail = compact([
     immediate > 0 &&
       `${orMore(part, counted(immediate, 'is', 'are'))} immediately hazardous.`,
     closedCount > 0 &&
-      `${orMore(part, formatNumber(closedCount))} ${count > 0 ? 'more' : plural(closedCount, 'earlier one')} ${plural(closedCount, 'is', 'are')} closed.`,
+      `${orMore(part, counted(closedCount, 'closed violation is', 'closed violations are'))} on file.`,
   ]).join(' ');
   if (count > 0) {
     const urgent =
@@ -63,43 +63,51 @@ function lead(part: Part): Lead {
       outcome: 'uncovered',
       headline: 'Public housing is not covered',
       detail: 'The buildings department lists no open violations.',
+      brief:
+        typeof inspected === 'object' && inspected.count > 0
+          ? `but court-ordered inspections found ${counted(inspected.count, 'violation')}`
+          : undefined,
     };
   }
   if (part.unpublished.length > 0) {
     return unpublished('');
   }
+  const [caveat] = compact([
+    vacated && 'but a vacate order is in force',
+    isPublicHousing === undefined && 'but public housing could not be checked',
+  ]);
   return {
     outcome: 'none',
     headline: 'No open violations',
     detail,
-    brief:
-      isPublicHousing === undefined
-        ? 'but public housing could not be checked'
-        : undefined,
+    brief: caveat,
   };
 }
 
 export const violationsPresenter: Presenter<'violations'> = {
   order: 'most serious',
   row: violationRow,
-  account: (part, reader) => ({
-    ...lead(part),
-    scope: dotted(matchScope(part.match, reader), 'Violations of any age'),
-    warning: vacateWarning(part.history.vacateOrders, part.match),
-    blocks: compact<Block>([
-      part.history.isPublicHousing && {
-        type: 'notice',
-        tone: 'neutral',
-        text: NOT_COVERED,
-      },
-      part.unpublished.length > 0 && {
-        type: 'notice',
-        tone: 'neutral',
-        text: `Not published yet: ${part.unpublished.join('; ')}.`,
-      },
-      ...openViolations(part, reader),
-      ...buildingHistory(part.history, reader),
-    ]),
-    notes: [MATCH_NOTES[part.match], ...NOTES],
-  }),
+  account(part, reader) {
+    const warning = vacateWarning(part.history.vacateOrders, part.match);
+    return {
+      ...lead(part, warning !== undefined),
+      scope: dotted(matchScope(part.match, reader), 'Violations of any age'),
+      warning,
+      blocks: compact<Block>([
+        part.history.isPublicHousing && {
+          type: 'notice',
+          tone: 'neutral',
+          text: NOT_COVERED,
+        },
+        part.unpublished.length > 0 && {
+          type: 'notice',
+          tone: 'neutral',
+          text: `Not published yet: ${part.unpublished.join('; ')}.`,
+        },
+        ...openViolations(part, reader),
+        ...buildingHistory(part.history, reader),
+      ]),
+      notes: [MATCH_NOTES[part.match], ...NOTES],
+    };
+  },
 };

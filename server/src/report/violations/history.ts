@@ -11,6 +11,11 @@ import {
   type Building,
 } from '../../reading/building.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
+import {
+  isKnownEmpty,
+  lastKnownDay,
+  type Measured,
+} from '../../reading/publication.ts';
 import type {Row} from '../../sources/dataset.ts';
 import type {Condition} from '../../sources/soql.ts';
 import {yearlyFilings} from './bedbugs.ts';
@@ -20,7 +25,6 @@ import {
   listCourtCases,
   listVacateOrders,
 } from './enforcement.ts';
-import {isEmpty, knownSpan} from './known-span.ts';
 import {countPublicHousing} from './public-housing.ts';
 import {registrationsOf} from './registrations.ts';
 
@@ -29,18 +33,18 @@ export async function historyOf(
   inquiry: Inquiry,
   building: Building,
 ): Promise<BuildingHistory> {
-  async function read<D extends AboutBuildings, T>(
+  async function read<D extends AboutBuildings & Measured, T>(
     dataset: D,
     sumUp: (rows: Row<D>[]) => T,
     where?: Condition,
   ): Promise<Extra<T>> {
     const rows = await rowsOfBuilding(inquiry, dataset, building, where);
-    return rows?.length === 0 && isEmpty(inquiry, dataset)
+    return rows?.length === 0 && isKnownEmpty(inquiry, dataset)
       ? 'unpublished'
       : rows && sumUp(rows);
   }
 
-  const last = knownSpan(inquiry, housingComplaints)?.last ?? inquiry.today;
+  const last = lastKnownDay(inquiry, housingComplaints) ?? inquiry.today;
   const [complaints, bedbugs, orders, courtCases, evicted, inPublicHousing] =
     await Promise.all([
       read(

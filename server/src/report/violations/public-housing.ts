@@ -30,7 +30,7 @@ export function countPublicHousing(
   };
 }
 
-/** The lot's owner or a listed violation proves it. It is ruled out only by the one that can speak for this site. */
+/** The lot's owner or a listed violation proves it. The owner rules it out or, where no lot is known, an empty list. */
 export function isPublicHousing(
   lot: Lot | null | undefined,
   listed: Extra<PublicHousingViolations>,

@@ -8,21 +8,18 @@ import {
   ROLES,
 } from '../../datasets/registrations.source.ts';
 import type {Building} from '../../reading/building.ts';
-import {copiedRows} from '../../reading/copied-rows.ts';
-import {planOf} from '../../reading/dataset-plans.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
-import type {Dataset, Row} from '../../sources/dataset.ts';
+import {isKnownEmpty, type Measured} from '../../reading/publication.ts';
+import type {Row} from '../../sources/dataset.ts';
 
-const fromCopy = <D extends Dataset>(
+const fromCopy = <D extends Measured>(
   inquiry: Inquiry,
   dataset: D,
   keys: string[],
 ): Extra<Row<D>[]> =>
-  inquiry.copied(dataset, planOf(dataset), ({db, summary}) =>
-    summary.rowCount === 0
-      ? 'unpublished'
-      : (copiedRows(db, {keys}) as Row<D>[]),
-  );
+  isKnownEmpty(inquiry, dataset)
+    ? 'unpublished'
+    : inquiry.lookUpCopy(dataset, {keys});
 
 const lotNumber = ({
   bin = '',

@@ -1,12 +1,12 @@
 import {findBuilding} from '../../reading/building.ts';
 import {lotOf} from '../../reading/lot.ts';
+import {isKnownEmpty} from '../../reading/publication.ts';
 import {
   VIOLATION_DATASETS,
   violationsOf,
 } from '../../reading/violation-records.ts';
 import type {PartBuilder} from '../part-builder.ts';
 import {historyOf} from './history.ts';
-import {isEmpty} from './known-span.ts';
 import {isPublicHousing} from './public-housing.ts';
 import {summarize} from './summary.ts';
 
@@ -28,7 +28,7 @@ export const violations: PartBuilder<'violations'> = {
       homes: (lot?.buildings === 1 && lot.homes) || undefined,
       unpublished: VIOLATION_DATASETS.filter(
         dataset =>
-          isEmpty(inquiry, dataset) &&
+          isKnownEmpty(inquiry, dataset) &&
           !items.some(({datasetId}) => datasetId === dataset.id),
       ).map(({name}) => name),
       history: {
