@@ -112,3 +112,14 @@ test('work nearby is shown for a building with no permit of its own', () => {
     rows: [{title: 'Demolition', meta: '200\u00a0ft away'}],
   });
 });
+
+test('a shed may be older than it looks while a permit system is down', () => {
+  const view = present(
+    {count: 1},
+    {
+      sheds: [{since: '2023-06-26', lastDay: '2027-02-15', lapsed: false}],
+      sources: [source('Older', {status: 'error'})],
+    },
+  );
+  expect(findings(view)[0]).toBe('Since at least Jun 2023');
+});

@@ -55,7 +55,7 @@ test('an old A does not hide a bad last inspection', () => {
   expect(row(fields)).toMatchObject({
     badge: {text: 'Grade A'},
     subtitle: 'Pizza · 200\u00a0ft away',
-    meta: 'Inspected Nov 3, 2026 · 2 critical findings',
+    meta: 'Inspected Nov 2026 · 2 critical findings',
   });
   expect(details(fields)).toMatchObject({
     'Critical findings': 'Live roaches. Mice or signs of mice.',

@@ -3,7 +3,7 @@ import {sentenceCase} from '../common/text.ts';
 /** The first match decides. The city cuts its text at 40 characters, so whole texts cannot be listed. */
 const PURPOSES: [RegExp, string][] = [
   [/PAVING|PAVE STREET|MILLING/, 'Repaving'],
-  [/PLACE CRANE/, 'Crane or excavator'],
+  [/PLACE CRANE/, 'Crane or excavator work'],
   [/RAPID TRANSIT/, 'Subway work'],
   [/BRIDGE/, 'Bridge work'],
   [/RECONSTRUCTION/, 'Street rebuilding'],

@@ -33,7 +33,7 @@ const closures = {
 export const blockClosures = defineDataset({
   ...closures,
   id: 'i6b5-j7bu',
-  name: 'Street closures by block',
+  name: 'Street closures',
   use: 'Blocks that may be closed for construction',
   columns: {...column, ...columns({tostreetname: text})},
 });
@@ -41,7 +41,7 @@ export const blockClosures = defineDataset({
 export const intersectionClosures = defineDataset({
   ...closures,
   id: '478a-yykk',
-  name: 'Street closures by intersection',
+  name: 'Intersection closures',
   use: 'Intersections that may be closed for construction',
   columns: column,
 });

@@ -54,6 +54,7 @@ function permitRecord(all: [Term, ...Term[]]): PermitRecord {
     .sort((a, b) => b.sequence - a.sequence || compareText(b.date, a.date));
   const {sequence, standing, permit} = terms[0] ?? all[0];
   const issues = [...new Set(terms.flatMap(({date}) => date ?? []))].sort();
+  // An early renewal can end before the term that it overlaps, which the city still lists as issued.
   const lastDay = terms
     .flatMap(term => term.lastDay ?? [])
     .sort()

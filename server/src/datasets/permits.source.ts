@@ -58,7 +58,7 @@ const now = columns({
 
 export const permitsNow = defineDataset({
   id: 'rbx6-tga4',
-  name: 'Building permits (DOB NOW)',
+  name: 'Building permits',
   publisher: 'Department of Buildings',
   use: 'A building’s permits and sidewalk sheds, and major work nearby',
   cadence: 'Daily',
@@ -89,9 +89,9 @@ const older = columns({
 /** It has no `date`: its dates are text in two formats, which the portal takes a minute to compare. */
 export const permitsOlder = defineDataset({
   id: 'ipu4-2q9a',
-  name: 'Building permits (older system)',
+  name: 'Older building permits',
   publisher: 'Department of Buildings',
-  use: 'Permits for jobs that were filed before DOB NOW',
+  use: 'Permits for jobs that were filed in the department’s earlier system',
   cadence: 'Daily',
   columns: {...older, ...lotColumn},
   position: atLatLon(older.gis_latitude, older.gis_longitude),

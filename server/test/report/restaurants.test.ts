@@ -25,43 +25,40 @@ const critical = violation_code => ({
   critical_flag: 'Critical',
 });
 
-const api = await startApi({
-  rows: {
-    [ID]: [
-      visit(graded, 1, 800, {grade: 'B'}),
-      visit(graded, 1, 400),
-      visit(graded, 1, 10, ungraded),
-      visit(graded, 2, 400),
-      visit(graded, 2, 20, {grade: 'Z'}),
-      visit(graded, 3, 20, {grade: 'N'}),
-      visit(graded, 4, 20, {grade: 'C'}),
-      visit(graded, 4, -9000),
-      visit(findings, 5, 400, critical('04K')),
-      ...['04L', '04L', '02G', '03Z'].map(code =>
-        visit(findings, 5, 30, critical(code)),
-      ),
-      visit(findings, 5, 30),
-      visit(findings, 5, 3, paperwork),
-      visit(closures, 6, 300),
-      visit(closures, 6, 5, closing),
-      visit(closures, 6, 2, paperwork),
-      visit(closures, 7, 5, closing),
-      visit(closures, 7, 5, reopening),
-      visit(closures, 8, 90, closing),
-      visit(closures, 8, 80, reopening),
-      visit(closures, 8, 4, {
-        ...ungraded,
-        action: 'Establishment re-closed by DOHMH.',
-      }),
-      visit(closures, 9, 90, closing),
-      visit(closures, 9, 30),
-      ...[251, 249, 30].map(metres =>
-        visit(moved(circle, 0, metres), metres, 9),
-      ),
-      inspectionRow(brandNew, 10, '1900-01-01', {...paperwork, dba: undefined}),
-    ],
-  },
-});
+const rows = {
+  [ID]: [
+    visit(graded, 1, 800, {grade: 'B'}),
+    visit(graded, 1, 400),
+    visit(graded, 1, 10, ungraded),
+    visit(graded, 2, 400),
+    visit(graded, 2, 20, {grade: 'Z'}),
+    visit(graded, 3, 20, {grade: 'N'}),
+    visit(graded, 4, 20, {grade: 'C'}),
+    visit(graded, 4, -9000),
+    visit(findings, 5, 400, critical('04K')),
+    ...['04L', '04L', '02G', '03Z'].map(code =>
+      visit(findings, 5, 30, critical(code)),
+    ),
+    visit(findings, 5, 30),
+    visit(findings, 5, 3, paperwork),
+    visit(closures, 6, 300),
+    visit(closures, 6, 5, closing),
+    visit(closures, 6, 2, paperwork),
+    visit(closures, 7, 5, closing),
+    visit(closures, 7, 5, reopening),
+    visit(closures, 8, 90, closing),
+    visit(closures, 8, 80, reopening),
+    visit(closures, 8, 4, {
+      ...ungraded,
+      action: 'Establishment re-closed by DOHMH.',
+    }),
+    visit(closures, 9, 90, closing),
+    visit(closures, 9, 30),
+    ...[251, 249, 30].map(metres => visit(moved(circle, 0, metres), metres, 9)),
+    inspectionRow(brandNew, 10, '1900-01-01', {...paperwork, dba: undefined}),
+  ],
+};
+const api = await startApi({rows});
 const itemsAt = async site => (await api.report('restaurants', site)).items;
 
 test('the grade is that of the newest inspection that gave one', async () => {
@@ -127,4 +124,16 @@ test('a restaurant dated 1900 is not yet inspected', async () => {
     [title, date, grade],
     ['Name not given', undefined, undefined],
   );
+});
+
+test('without a copy it fails, or gives the same answer from the city', async () => {
+  const uncopied = await startApi({rows, faults: {[ID]: {status: 500}}});
+  assert.equal(
+    (await uncopied.get('/report/restaurants', closures)).status,
+    502,
+  );
+
+  uncopied.portal.faults[ID] = undefined;
+  const {items} = await uncopied.report('restaurants', closures);
+  assert.deepEqual(items, await itemsAt(closures));
 });

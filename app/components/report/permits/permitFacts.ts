@@ -12,10 +12,14 @@ import {counted} from '../../../common/numbers';
 import type {Fact} from '../model/blocks';
 import {within} from '../model/phrases';
 import type {Reader} from '../model/presenter';
+import {failedSources} from '../model/sourceLines';
 
 type Finding = Omit<Fact, 'label'>;
 
 const UNCHECKED: Finding = {value: 'Could not be checked', tone: 'caution'};
+
+export const lacksASystem = ({sources}: ReportPart<'permits'>): boolean =>
+  failedSources(sources).some(({main}) => main);
 
 function lengthOfRun(since: string, {now}: Reader): string | undefined {
   const months = differenceInMonths(now, parseISO(since));
@@ -26,7 +30,11 @@ function lengthOfRun(since: string, {now}: Reader): string | undefined {
   return months > 0 ? `Its permits go back ${length}.` : undefined;
 }
 
-function shedFinding({since, lastDay, lapsed}: Shed, reader: Reader): Finding {
+function shedFinding(
+  {since, lastDay, lapsed}: Shed,
+  partial: boolean,
+  reader: Reader,
+): Finding {
   if (lapsed) {
     return {
       value: 'May still be up',
@@ -34,21 +42,24 @@ function shedFinding({since, lastDay, lapsed}: Shed, reader: Reader): Finding {
     };
   }
   return {
-    value: since ? `Since ${formatDay(since, 'MMM yyyy')}` : 'Permit in force',
+    value: since
+      ? `Since ${partial ? 'at least ' : ''}${formatDay(since, 'MMM yyyy')}`
+      : 'Permit in force',
     note: compact([
-      since && lengthOfRun(since, reader),
+      since && !partial && lengthOfRun(since, reader),
       `The current permit runs through ${formatDay(lastDay)}.`,
     ]).join(' '),
   };
 }
 
-function shedFact({sheds, match}: ReportPart<'permits'>, reader: Reader): Fact {
+function shedFact(part: ReportPart<'permits'>, reader: Reader): Fact {
+  const {sheds, match} = part;
   const label = 'Sidewalk shed';
   if (!sheds?.[0]) {
     return {label, ...(sheds ? {value: 'No permit in force'} : UNCHECKED)};
   }
   const {address} = sheds[0];
-  const {value, note} = shedFinding(sheds[0], reader);
+  const {value, note} = shedFinding(sheds[0], lacksASystem(part), reader);
   return {
     label,
     value,

@@ -66,7 +66,7 @@ function permitWording(permit: PermitRecord): Wording {
       'What it is': detail,
       Address: permit.address,
       'Part of the building': permit.where,
-      Issued: since && formatDay(since),
+      'First issue on record': since && formatDay(since),
       Renewals: renewals > 0 && formatNumber(renewals),
       'Last renewed': date && dayOf(date) !== since && formatDay(date),
       'Permit’s last day': lastDay && formatDay(lastDay),
@@ -77,6 +77,7 @@ function permitWording(permit: PermitRecord): Wording {
 }
 
 const siteWording = (site: WorkSite, reader: Reader): Wording => ({
+  badge: {text: 'Nearby', tone: 'neutral'},
   subtitle: site.address,
   meta: dotted(
     site.lastDay && `Through ${formatDay(site.lastDay)}`,

@@ -10,7 +10,7 @@ import type {Block} from '../model/blocks';
 import {matchScope} from '../model/matchScope';
 import {previewRows, unpublished} from '../model/phrases';
 import type {Presenter, Reader} from '../model/presenter';
-import {permitFacts} from './permitFacts';
+import {lacksASystem, permitFacts} from './permitFacts';
 import {CLOSURES, MAJOR_WORK, permitsRow} from './permitRows';
 
 const NEARBY_ROWS = 2;
@@ -44,17 +44,11 @@ function blocks(part: ReportPart<'permits'>, reader: Reader): Block[] {
   ]);
 }
 
-function otherPermits({
-  summary,
-  sources,
-}: ReportPart<'permits'>): string | undefined {
-  const {count, otherCount} = summary;
-  const incomplete = sources.some(
-    ({main, status}) => main && status === 'error',
-  );
+function otherPermits(part: ReportPart<'permits'>): string | undefined {
+  const {count, otherCount} = part.summary;
   const others = counted(otherCount, count > 0 ? 'other permit' : 'permit');
   return otherCount > 0
-    ? `${incomplete ? 'At least ' : ''}${others} on record ${plural(otherCount, 'is', 'are')} expired, finished or otherwise not in force.`
+    ? `${lacksASystem(part) ? 'At least ' : ''}${others} on record ${plural(otherCount, 'is', 'are')} expired, finished or otherwise not in force.`
     : undefined;
 }
 

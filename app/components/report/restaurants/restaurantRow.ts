@@ -16,8 +16,8 @@ export const CARDS: Record<WindowCard, {text: string; tone: Tone}> = {
   A: {text: 'Grade A', tone: 'gradeA'},
   B: {text: 'Grade B', tone: 'gradeB'},
   C: {text: 'Grade C', tone: 'gradeC'},
-  pending: {text: 'Grade pending', tone: 'caution'},
   ungraded: {text: 'No grade yet', tone: 'neutral'},
+  pending: {text: 'Grade pending', tone: 'caution'},
   closed: {text: 'Closed', tone: 'danger'},
 };
 
@@ -33,7 +33,7 @@ function lastInspection({
   return dotted(
     status && closedOn
       ? `Closed ${formatDay(closedOn)}`
-      : `Inspected ${formatDay(date)}`,
+      : `Inspected ${formatDay(date, 'MMM yyyy')}`,
     critical.length > 0 && counted(critical.length, 'critical finding'),
   );
 }

@@ -1,5 +1,6 @@
 import {RADIUS_M, type ReportPart, type RestaurantRecord} from '@city/contract';
-import {compact} from '../../../common/lists';
+import {formatDay} from '../../../common/dates';
+import {compact, dotted} from '../../../common/lists';
 import {formatNumber, plural} from '../../../common/numbers';
 import type {Block, RowView} from '../model/blocks';
 import {areaScope, previewRows, unpublished, within} from '../model/phrases';
@@ -57,7 +58,11 @@ export const restaurantsPresenter: Presenter<'restaurants'> = {
   row: restaurantRow,
   account(part, reader) {
     const {count} = part.summary;
-    const scope = areaScope(RADIUS_M.restaurants, reader);
+    const through = part.sources[0]?.dataThrough;
+    const scope = dotted(
+      through && `As of ${formatDay(through)}`,
+      areaScope(RADIUS_M.restaurants, reader),
+    );
     const radius = within(RADIUS_M.restaurants, reader);
     if (!part.published) {
       return unpublished(scope);

@@ -39,7 +39,7 @@ async function rowsAround<D extends Placed>(
   const source = {
     ...sourceInfoSchema.parse(dataset),
     id: `${dataset.id}-nearby`,
-    name: `${dataset.name}, for nearby work`,
+    name: `${dataset.name} nearby`,
   };
   const inBox = dataset.position.inBox(boxAround(centre, RADIUS_M.block));
   const reply = await inquiry.fetch(
