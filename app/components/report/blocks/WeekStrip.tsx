@@ -13,7 +13,7 @@ export function WeekStrip({days, text}: BlockOf<'week'>): ReactElement {
         {WEEKDAY_NAMES.map((name, index) => (
           <AppText
             key={name}
-            variant="label"
+            variant={days.includes(index + 1) ? 'label' : 'caption'}
             maxFontSizeMultiplier={1.2}
             style={[styles.day, days.includes(index + 1) && styles.marked]}>
             {name.slice(0, 3)}
@@ -38,9 +38,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.field,
   },
-  marked: {
-    backgroundColor: colors.accent,
-    color: colors.title,
-    textDecorationLine: 'underline',
-  },
+  marked: {backgroundColor: colors.accent, color: colors.title},
 });
