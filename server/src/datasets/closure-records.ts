@@ -12,7 +12,7 @@ type Closures = typeof intersectionClosures;
 type Line = Row<Closures> & {tostreetname?: string; distanceM?: number};
 
 /** The city ends a block at these where there is no cross street. */
-const NOT_A_STREET = /^(BEND|DEAD END)$/;
+const NOT_A_STREET = /^(BEND|DEAD END|BODY OF WATER|NYCTA)$/;
 
 const termOf = (line: Line): Period => ({
   from: dayOf(line.work_start_date),
