@@ -56,7 +56,7 @@ function* generate({random, scale}: Generation): Iterable<PortalRow> {
   /** The visits of one case, as far as they have happened. */
   function visits(building: Building, age: number, steps: Step[]): PortalRow[] {
     const job_id = `PC${job++}`;
-    return steps.flatMap(([daysLater, inspection_type, result]) => {
+    return steps.flatMap<PortalRow>(([daysLater, inspection_type, result]) => {
       const day = days[age - daysLater];
       const time = clockTime(
         random.integer({min: 8, max: 15}),

@@ -15,10 +15,10 @@ test.each([40, 0])(
   'a count of %i stands beside the typical count, its trend and its method',
   count => {
     const {line, blocks, notes} = present(count, {typical});
-    expect(line).toMatch(/against 24 at a typical Brooklyn address$/);
+    expect(line).toMatch(/against 24 near a typical Brooklyn address$/);
     expect(blocks[0].bars.map(({value}) => value)).toEqual([count, 24]);
     expect(blocks[1].text).toBe(
-      'At a typical address: down 20% from 30 in the 90 days before.',
+      'Near a typical address: down 20% from 30 in the 90 days before.',
     );
     expect(notes.join(' ')).toMatch(
       /\(the median\) of 1,000 Brooklyn addresses/,

@@ -49,7 +49,7 @@ test('a pass does not hide earlier rats, and the building comes before the area'
     },
   });
   expect(view.line).toBe(
-    'The last inspection on this lot found no rats, on Feb 1, 2024; 1 of 3 visits nearby found rats in 90 days',
+    'The last inspection on this lot, in February 2024, found no rats, with rats found at 1 of 3 visits nearby in 90 days',
   );
   expect(view.detail).toMatch(
     /2 inspections on record, most recently on Jan 9, 2024/,

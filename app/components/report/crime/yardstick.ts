@@ -11,15 +11,15 @@ export function compareWithTypical(
 ): Comparison {
   const borough = BOROUGH_NAMES[typical.borough];
   return {
-    brief: `against ${formatNumber(typical.count)} at a typical ${borough} address`,
+    brief: `against ${formatNumber(typical.count)} near a typical ${borough} address`,
     blocks: [
       {
         type: 'bars',
         heading: 'How it compares',
         bars: [
-          {label: 'This address', value: count},
+          {label: 'Near this address', value: count},
           {
-            label: `A typical ${borough} address`,
+            label: `Near a typical ${borough} address`,
             value: typical.count,
             tone: 'neutral',
           },
@@ -27,7 +27,7 @@ export function compareWithTypical(
       },
       {
         type: 'text',
-        text: `At a typical address: ${trendSentence(typical).toLowerCase()}`,
+        text: `Near a typical address: ${trendSentence(typical).toLowerCase()}`,
       },
     ],
     note: `The typical address is the middle one (the median) of ${counted(typical.addresses, `${borough} address`, `${borough} addresses`)} picked evenly from the city’s list, each counted over the same distance and days. Busy shopping streets and stations have more reports because more people pass through.`,

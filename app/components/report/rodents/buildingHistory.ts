@@ -5,7 +5,6 @@ import {
   type VisitResult,
 } from '@city/contract';
 import {formatDay} from '../../../common/dates';
-import {compact} from '../../../common/lists';
 import {counted} from '../../../common/numbers';
 import {within} from '../model/phrases';
 import type {Reader} from '../model/presenter';
@@ -64,11 +63,10 @@ export function verdict(
     };
   }
   const {result, date} = lastInspection;
+  // A pass can be many years old, so its date is never left to the small print.
+  const when = date ? `, in ${formatDay(date, 'MMMM yyyy')},` : '';
   return {
-    headline: `The last inspection ${place} ${FINDINGS[result]}`,
-    detail: compact([
-      date && `It was on ${formatDay(date)}.`,
-      ratsEver(history),
-    ]).join(' '),
+    headline: `The last inspection ${place}${when} ${FINDINGS[result]}`,
+    detail: ratsEver(history),
   };
 }

@@ -99,17 +99,15 @@ export const rodentsPresenter: Presenter<'rodents'> = {
         blocks: [],
       };
     }
-    const inspectedAt = building?.lastInspection?.date;
     return {
       ...common,
       outcome: 'found',
       headline,
       detail,
-      brief: compact([
-        inspectedAt && `on ${formatDay(inspectedAt)}`,
-        summary.count > 0 &&
-          `${formatNumber(summary.failedForRats)} of ${counted(summary.count, 'visit')} nearby found rats in ${WINDOW_DAYS} days`,
-      ]).join('; '),
+      brief:
+        summary.count > 0
+          ? `with rats found at ${formatNumber(summary.failedForRats)} of ${counted(summary.count, 'visit')} nearby in ${WINDOW_DAYS} days`
+          : undefined,
       blocks: [...ownBlocks(part, reader), ...nearbyBlocks(part, reader)],
     };
   },
