@@ -49,7 +49,7 @@ const senator = (state: string, index: number): string => `<member>
     <party>I</party>
     <state>${state}</state>
     <phone>${samplePhone(202, 50 + index)}</phone>
-    <website>https://www.senate.gov/</website>
+    <website>http://www.senate.gov/</website>
   </member>`;
 
 export const senatePublication: Publication = {

@@ -76,11 +76,11 @@ export const greenBookTable: Table = {
 };
 
 const OFFICERS = {
-  '000026': 'Bronx President',
-  '000027': 'Brooklyn President',
-  '000028': 'Manhattan President',
-  '000029': 'Queens President',
-  '000030': 'Island President',
+  '0000BX': 'BX President',
+  '0000BK': 'BK President',
+  '0000MN': 'MN President',
+  '0000QN': 'QN President',
+  '0000SI': 'SI President',
   '000123': 'Comptroller',
   '000251': 'Mayor',
   '000396': 'Advocate',

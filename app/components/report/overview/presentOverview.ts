@@ -12,9 +12,6 @@ export type OverviewView = {
   note?: string;
 };
 
-const NOT_LISTED =
-  'The city’s tax records have no building facts for this spot.';
-
 function describeLot({
   yearBuilt,
   floors,
@@ -26,8 +23,8 @@ function describeLot({
   const facts = compact<Fact>([
     yearBuilt && {label: 'Year built', value: String(yearBuilt)},
     floors && {
-      label: several ? 'Most floors' : plural(floors, 'Floor'),
-      value: formatNumber(floors),
+      label: plural(floors, 'Floor'),
+      value: `${several ? 'Up to ' : ''}${formatNumber(floors)}`,
     },
     homes && {
       label: several ? 'Homes on lot' : plural(homes, 'Home'),
@@ -40,7 +37,8 @@ function describeLot({
       `These figures are for the whole lot, which has ${formatNumber(buildings)} buildings.`,
     homes === 0
       ? 'The city’s tax records list no homes on this lot.'
-      : facts.length === 0 && NOT_LISTED,
+      : facts.length === 0 &&
+        'The city’s tax records give no figures for this lot.',
     publicHousing && 'The lot belongs to the city’s Housing Authority (NYCHA).',
   ]);
   return {facts, note: sentences.join(' ') || undefined};
@@ -56,6 +54,8 @@ export function presentOverview(part?: ReportPart<'overview'>): OverviewView {
     neighborhood,
     facts: [],
     note:
-      part?.lot === null ? NOT_LISTED : 'Building facts could not be checked.',
+      part?.lot === null
+        ? 'This spot matches no lot in the city’s tax records.'
+        : 'Building facts could not be checked.',
   };
 }

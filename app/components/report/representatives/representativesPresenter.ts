@@ -5,8 +5,6 @@ import {previewRows} from '../model/phrases';
 import type {Account, Presenter} from '../model/presenter';
 import {officeRow, OFFICES, UNNAMED, type Tier} from './officeRow';
 
-const CITYWIDE_ONLY = 'The offices below serve a wider area.';
-
 function lead({
   items,
   unmapped,
@@ -21,7 +19,7 @@ function lead({
         unmapped === 'unpublished'
           ? 'District maps are not published yet'
           : 'The district maps do not cover this spot',
-      detail: CITYWIDE_ONLY,
+      detail: 'The offices below serve a wider area.',
     };
   }
   const council = items.find(({office}) => office === 'council');

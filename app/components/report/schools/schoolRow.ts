@@ -21,7 +21,7 @@ export function schoolRow(school: SchoolRecord, reader: Reader): RowView {
     subtitle:
       dotted(detail, schoolType, distance) ||
       'See its official page for grades and address',
-    meta: resultsInBrief(results),
+    meta: results ? resultsInBrief(results) : 'Results could not be checked',
     badge: zoned ? {text: 'Zoned', tone: 'accent'} : undefined,
     tags: compact([
       zoned && 'Zoned',

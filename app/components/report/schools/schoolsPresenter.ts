@@ -12,7 +12,7 @@ type Part = ReportPart<'schools'>;
 const CONFIRM: Block = {
   type: 'link',
   link: {
-    label: 'Confirm the zone with NYC Public Schools',
+    label: 'Confirm this address’s zones',
     url: 'https://schoolsearch.schools.nyc/',
   },
 };

@@ -32,7 +32,7 @@ function explain(zone: SchoolZone): string {
     case 'zoned':
       return compact([
         dbns.length > 1 &&
-          'The zone is shared, so a child’s school can depend on grade, exact address or space.',
+          'Which one a child attends can depend on grade, exact address or space.',
         remarks && `The city’s note: “${remarks}”`,
       ]).join(' ');
     case 'choice':

@@ -20,7 +20,9 @@ export function seatRecord(
   {source, page, ...seat}: Seat,
   {website, ...holder}: Holder = {},
 ): Representative {
-  const contactUrl = websiteSchema.safeParse(website).data ?? page;
+  // Rosters still give some http addresses, which a phone's web view refuses.
+  const contactUrl =
+    websiteSchema.safeParse(website).data?.replace(/^http:/, 'https:') ?? page;
   return {
     id: `${seat.office}-${seat.district.replaceAll(' ', '')}`,
     datasetId: source.id,
