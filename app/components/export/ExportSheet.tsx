@@ -23,7 +23,10 @@ export function ExportSheet({address, onClose}: Props): ReactElement {
   const {start, progress, failure} = useExport(address, onClose);
   const pdf = choices.format === 'pdf';
   const choose = (change: Partial<ExportChoices>): void => {
-    dispatch(exportChosen(change));
+    // While a file is being made, the sheet keeps showing what will be in it.
+    if (!progress) {
+      dispatch(exportChosen(change));
+    }
   };
   const exportAs = (format: ExportChoices['format']): void => {
     choose({format});

@@ -10,7 +10,7 @@ import {openExportSheet, shared} from './steps';
 
 beforeEach(async () => {
   serve({'/report/crime': crimePart({count: 42})});
-  await openExportSheet('Crime');
+  await openExportSheet('crime');
 });
 
 test('a converter that hangs times out, and text is offered', async () => {

@@ -2,6 +2,7 @@ import {disk, writeFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import {deleteLocalData} from '../../components/settings/deleteLocalData';
 import {files} from '../../services/files/files';
 import {passHours} from '../support/clock';
 
@@ -23,7 +24,7 @@ test('canceling the share sheet is no error', async () => {
   expect(await file.deliver()).toBe('canceled');
 });
 
-test('exports and stray drafts go after a day, and other files stay', async () => {
+test('exports and stray drafts go after a day or with all local data, and other files stay', async () => {
   await writeFile('/caches/other.db', 'not ours');
   await writeFile('/caches/report-export-8812.pdf', 'a draft that timed out');
   await files.makePdf('html', named('monday'));
@@ -32,7 +33,7 @@ test('exports and stray drafts go after a day, and other files stay', async () =
   passHours(5);
   await files.makeText('text', named('later'));
   expect(storedFiles()).toEqual(['other.db', 'tuesday.txt', 'later.txt']);
-  await files.deleteExports();
+  await deleteLocalData();
   expect([...disk.entries.keys()]).toEqual(['/caches/other.db']);
 });
 

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import {convert} from 'html-to-text';
 import {fileName} from '../../components/export/document/fileName';
 import {reportDocument} from '../../components/export/document/reportDocument';
+import {sparklineChart} from '../../components/export/html/charts';
 import {writeHtml} from '../../components/export/html/writeHtml';
 import {wrapped} from '../../components/export/text/lines';
 import {writeText} from '../../components/export/text/writeText';
-import {ADDRESS, crimePart, READER} from '../support/fixtures';
+import {ADDRESS, crimePart, READER, source} from '../support/fixtures';
 
 fc.configureGlobal({seed: 20270106, numRuns: 200});
 
@@ -56,7 +57,7 @@ function reportSaying(text, url = 'https://example.org/') {
     warnings: [text],
     sections: [
       {
-        ...saying('figure headline detail scope line caveat'),
+        ...saying('figure headline statement detail scope line caveat'),
         kind: 'crime',
         title: 'Crime',
         gaps: [text],
@@ -148,4 +149,16 @@ test('a record’s details leave out only what its row already says', () => {
   expect(section.records.rows[0].details).toEqual([
     {label: 'Happened', value: 'Aug 30, 2026, 10 pm'},
   ]);
+});
+
+test('a list that lacks a source is not called every record', () => {
+  const sources = [source('Up'), source('Down', {status: 'error'})];
+  const [section] = reportOf(crimePart({count: 3}, {sources})).sections;
+  expect(section.records.heading).toBe('3 records. Missing: Down.');
+});
+
+test('a larger month is drawn clearly higher', () => {
+  const chart = sparklineChart([0, 50].map(value => ({label: 'May', value})));
+  const [zero, peak] = String(chart).match(/(?<=cy=")\d+/g);
+  expect(zero - peak).toBeGreaterThan(30);
 });

@@ -1,15 +1,13 @@
 import type {ReportPart, SectionKind} from '@city/contract';
 import {formatInstant} from '../../../common/dates';
 import {compact, dotted} from '../../../common/lists';
-import {formatNumber} from '../../../common/numbers';
-import type {RowView} from '../../report/model/blocks';
 import type {Reader} from '../../report/model/presenter';
 import {
-  presentList,
   presentSection,
   type SectionView,
 } from '../../report/model/presentSection';
 import {SECTION_NAMES} from '../../report/model/sectionNames';
+import {recordList, type RecordList} from './recordList';
 
 export type GatheredSection = {
   kind: SectionKind;
@@ -21,12 +19,12 @@ export type GatheredSection = {
   old?: boolean;
 };
 
-export type RecordList = {heading: string; rows: RowView[]};
-
 export type DocumentSection = Omit<
   SectionView,
   'total' | 'fetchedAt' | 'sample'
 > & {
+  /** The figure and the headline, with which `line` starts. */
+  statement: string;
   /** Goes wherever `line` goes, to say that the section is partial or old. */
   caveat?: string;
   records?: RecordList;
@@ -40,34 +38,6 @@ export const isPartial = ({sources}: ReportPart): boolean =>
 export const isStale = ({sources}: ReportPart): boolean =>
   sources.some(({status}) => status === 'stale');
 
-/** On paper a row and its details are seen together, so what the row says is not said twice. */
-function withoutRepeats(row: RowView): RowView {
-  const shown = new Set([
-    row.title,
-    row.subtitle,
-    row.badge?.text,
-    ...dotted(row.subtitle, row.meta).split(' · '),
-  ]);
-  return {
-    ...row,
-    details: row.details.filter(
-      ({value, note}) => note || !shown.delete(value),
-    ),
-  };
-}
-
-function recordList(
-  {rows, cut}: ReturnType<typeof presentList>,
-  failure?: string,
-): RecordList {
-  return {
-    heading: cut
-      ? compact([`${cut}. The rest could not be loaded.`, failure]).join(' ')
-      : `Every record (${formatNumber(rows.length)})`,
-    rows: rows.map(withoutRepeats),
-  };
-}
-
 export function documentSection(
   {kind, part, failure, old}: GatheredSection,
   everyRecord: boolean,
@@ -79,6 +49,7 @@ export function documentSection(
       title: SECTION_NAMES[kind].title,
       outcome: 'unchecked',
       headline: UNCHECKED,
+      statement: UNCHECKED,
       line: UNCHECKED,
       detail: failure,
       scope: '',
@@ -92,6 +63,7 @@ export function documentSection(
   const age = `Older data, from ${formatInstant(part.fetchedAt)}`;
   return {
     ...view,
+    statement: compact([view.figure, view.headline]).join(' '),
     caveat: dotted(
       isPartial(part) && 'Partial: some data is missing',
       (old || isStale(part)) && age,
@@ -99,7 +71,7 @@ export function documentSection(
     gaps: compact([old && `${age}. It has not been refreshed.`, ...view.gaps]),
     records:
       everyRecord && part.total > 0
-        ? recordList(presentList(kind, part, reader), failure)
+        ? recordList(kind, part, reader, failure)
         : undefined,
   };
 }

@@ -14,7 +14,7 @@ export const notice = (text: string, tone: Tone): Content =>
   paragraph(text, `notice ${tone}`);
 
 const fact = ({label, value, note, tone}: Fact): Markup =>
-  markup`<div class="row"><div class="ends fact"><span>${label}</span> <b class="${tone}">${value}</b></div>${paragraph(note, 'fine')}</div>`;
+  markup`<div class="ends row fact"><p><span>${label}</span> ${note && markup`<span class="fine">${note}</span>`}</p> <b class="${tone}">${value}</b></div>`;
 
 function content(block: Block): Content {
   switch (block.type) {
@@ -41,5 +41,19 @@ function content(block: Block): Content {
   }
 }
 
-export const blockMarkup = (block: Block): Markup =>
+const blockMarkup = (block: Block): Markup =>
   markup`<div class="block">${block.heading && markup`<h3>${block.heading}</h3>`}${content(block)}</div>`;
+
+/** A heading and the blocks under it stay in one column, so that no chart is read under another's heading. */
+export function blockGroups(blocks: Block[]): Markup[] {
+  const groups: Block[][] = [];
+  for (const block of blocks) {
+    const open = groups[groups.length - 1];
+    if (open?.[0]?.heading && !block.heading) {
+      open.push(block);
+    } else {
+      groups.push([block]);
+    }
+  }
+  return groups.map(group => markup`<div>${group.map(blockMarkup)}</div>`);
+}

@@ -2,14 +2,20 @@ import {formatNumber} from '../../../common/numbers';
 import {colors, tones} from '../../../styles/tokens';
 import type {Quantity, SeriesPoint} from '../../report/model/blocks';
 import {WEEKDAY_NAMES} from '../../report/model/chartText';
-import {sparklineShape} from '../../report/model/sparkline';
+import {
+  SPARKLINE,
+  sparklineShape,
+  type SparklineShape,
+} from '../../report/model/sparkline';
 import {markup, type Markup} from './markup';
 import {PAGE} from './page';
 
 // Marks are SVG, which is printed even where backgrounds are not.
-const BAR_WIDTH = 120;
+const BAR_WIDTH = 160;
 const COLUMN_HEIGHT = 24;
-const [SPARK_HEIGHT, SPARK_HEADROOM] = [32, 10];
+const SPARK_HEIGHT = 56;
+/** Brings the screen's lettering down to the size of print. */
+const SPARK_SCALE = 0.75;
 
 const mark = (x: number, width: number, height: number, fill: string): Markup =>
   markup`<rect x="${x}" width="${width}" height="${height}" rx="2" fill="${fill}"/>`;
@@ -59,21 +65,27 @@ export function columnsChart(columns: Quantity[]): Markup {
   return markup`<div class="band plot">${plot}</div><div class="band fine">${labels}</div>`;
 }
 
+const captions = (all: SparklineShape['labels']): Markup[] =>
+  all.map(
+    ({x, y, text}) =>
+      markup`<text x="${Math.round(x)}" y="${y}">${text}</text>`,
+  );
+
 export function sparklineChart(points: SeriesPoint[]): Markup {
-  const width = PAGE.columnWidth;
-  const {path, dots, baseline} = sparklineShape(points, width, SPARK_HEIGHT);
-  const values = points.flatMap(({value}) =>
-    value === null ? [] : formatNumber(value),
+  const width = Math.round(PAGE.columnWidth / SPARK_SCALE);
+  const height = Math.round(SPARK_HEIGHT / SPARK_SCALE);
+  const {path, dots, baseline, values, labels, gaps} = sparklineShape(
+    points,
+    width,
+    height,
   );
-  const marks = dots.map(
-    ({x, y}, index) =>
-      markup`<circle cx="${x}" cy="${y}" r="2" fill="${colors.accentText}"/><text x="${x}" y="${y - 5}">${values[index]}</text>`,
-  );
-  return markup`<svg width="${width}" height="${SPARK_HEIGHT + SPARK_HEADROOM}">
-<g transform="translate(0 ${SPARK_HEADROOM})">
+  return markup`<svg width="${PAGE.columnWidth}" height="${SPARK_HEIGHT}" viewBox="0 0 ${width} ${height}" font-size="${SPARKLINE.fontSize}" text-anchor="middle">
+${gaps.map(gap => mark(gap.x, gap.width, baseline, colors.field))}
 <path d="M0 ${baseline}H${width}" stroke="${colors.outline}"/>
-<path d="${path}" fill="none" stroke="${colors.accent}" stroke-width="2"/>${marks}</g></svg>
-<div class="ends fine"><span>${points[0]?.label}</span> <span>${points[points.length - 1]?.label}</span></div>`;
+<path d="${path}" fill="none" stroke="${colors.accent}" stroke-width="2"/>
+${dots.map(({x, y}) => markup`<circle cx="${x}" cy="${y}" r="3" fill="${colors.accent}"/>`)}
+<g fill="${colors.title}">${captions(values)}</g>
+<g fill="${colors.secondary}">${captions(labels)}</g></svg>`;
 }
 
 export const weekChart = (days: number[]): Markup =>

@@ -1,18 +1,31 @@
+import {compact, dotted} from '../../../common/lists';
 import type {DocumentSection} from '../document/documentSection';
 import {ABOUT, type ReportDocument} from '../document/reportDocument';
 import {notice} from './blocks';
-import {markup, paragraph, type Markup} from './markup';
+import {markup, paragraph, type Content, type Markup} from './markup';
 import {citation, smallPrint} from './section';
 
+/** The period, radius and detail, as far as the section's line has not given them. */
+function context({line, statement, detail, scope}: DocumentSection): Content {
+  const unsaid = scope
+    .split(' · ')
+    .filter(piece => !line.toLowerCase().includes(piece.toLowerCase()));
+  return (
+    compact([line === statement && detail, dotted(...unsaid)]).join(' ') ||
+    detail
+  );
+}
+
 function finding(section: DocumentSection): Markup {
-  const {kind, title, outcome, line, detail, caveat} = section;
+  const {kind, title, outcome, statement, line, caveat} = section;
+  const lead = markup`<b class="${outcome === 'unchecked' && 'caution'}">${statement}</b>`;
+  const flag = caveat && markup`<b class="caution">${caveat}.</b> `;
   return markup`<div class="finding"><b>${title}</b>
 <div>${[
-    paragraph(line, outcome === 'unchecked' ? 'line caution' : 'line'),
-    paragraph(detail, 'quiet'),
-    paragraph(caveat, 'caveat caution'),
+    paragraph([lead, line.slice(statement.length)], 'line'),
+    paragraph([flag, context(section)], 'quiet'),
   ]}</div>
-<a href="#${kind}" data-page-of="${kind}"></a></div>`;
+<a href="#${kind}"></a></div>`;
 }
 
 /** It stands alone: someone who reads no further has every chosen headline and what is missing from it. */

@@ -18,7 +18,11 @@ const holding = (tag, items) => filled(document.createElement(tag), items.map(it
 function balance(items) {
   const splits = items.map((_, last) => [items.slice(0, last + 1), items.slice(last + 1)]);
   const taller = split => Math.max(...split.map(total));
-  const columns = splits.reduce((best, split) => (taller(split) <= taller(best) ? split : best));
+  const inOrder = splits.reduce((best, split) => (taller(split) <= taller(best) ? split : best));
+  const dealt = [[], []];
+  items.forEach(item => dealt[total(dealt[0]) > total(dealt[1]) ? 1 : 0].push(item));
+  // Reading down one column and then the next is worth a couple of blank lines.
+  const columns = taller(dealt) + 26 < taller(inOrder) ? dealt : inOrder;
   return {columns, height: taller(columns)};
 }
 
@@ -46,6 +50,7 @@ function runOf(node) {
 function paginate() {
   const sections = [...flow.children].map(node => ({
     node,
+    reference: flow.querySelector('a[href="#' + node.dataset.kind + '"]'),
     runs: [...node.children].map(runOf).filter(run => run.items.length > 0),
   }));
   const continuedHeight = heightOf(flow.appendChild(filled(stamp('continued'), ['.'])));
@@ -53,7 +58,7 @@ function paginate() {
   const pages = [];
   let body;
   let room = 0;
-  for (const {node, runs} of sections) {
+  for (const {node, reference, runs} of sections) {
     let begun = false;
     runs.forEach(({items, height, draw, leads}, index) => {
       const next = leads && runs[index + 1];
@@ -74,8 +79,8 @@ function paginate() {
         }
         room -= height(items.slice(0, count));
         body.append(draw(items.splice(0, count)));
-        if (!begun) {
-          pages[0].querySelectorAll('[data-page-of="' + node.dataset.kind + '"]').forEach(cell => cell.append('p. ' + pages.length));
+        if (reference && !begun) {
+          reference.append('p. ' + pages.length);
         }
         begun = true;
       }

@@ -25,7 +25,7 @@ h3, th {font-size: 9px; color: ${colors.secondary}; text-transform: uppercase; t
 a {color: ${colors.link}}
 b a {color: inherit; text-decoration: none}
 svg {display: block; flex: none}
-text {font-size: 8px; text-anchor: middle; fill: ${colors.body}}
+svg + p {padding-top: 2px}
 .fine {font-size: 9px; line-height: 12px}
 .fine, .quiet {color: ${colors.secondary}}
 .ends, .pair, .bar, .band, .tiles, .finding {display: flex}
@@ -33,10 +33,10 @@ text {font-size: 8px; text-anchor: middle; fill: ${colors.body}}
 
 #flow, .page {padding: 0 ${PAGE.margin}px}
 .page + .page {page-break-before: always}
-header {height: 50px; padding-top: 32px; white-space: nowrap}
+header {height: 42px; padding-top: 26px; white-space: nowrap}
 header p {overflow: hidden; text-overflow: ellipsis}
 main {min-height: ${PAGE.textHeight}px}
-footer {padding-top: 14px}
+footer {padding-top: 10px}
 .sample {flex: none; padding: 1px 8px; border: 1px solid; border-radius: 8px}
 .continued {padding: 12px 0 4px; color: ${colors.accentText}}
 
@@ -49,23 +49,29 @@ footer {padding-top: 14px}
 .tiles div {flex: 1; padding: 8px 12px; border: 1px solid ${colors.rule}; border-radius: 8px; background: ${colors.ground}}
 .tiles b {font-size: 16px; line-height: 22px}
 .finding {align-items: baseline; gap: 12px; padding: 9px 0; border-bottom: 1px solid ${colors.rule}}
-.finding > b {width: 156px; font-size: 12px}
+.finding > b {width: 144px; font-size: 11px; color: ${colors.accentText}}
 .finding > div {flex: 1}
 .finding > a {width: 36px; text-align: right; text-decoration: none; color: ${colors.secondary}}
-.caveat {font-weight: 700}
+.finding + .print {padding-top: 16px}
 
 .opening {padding-top: 14px}
 .opening .notice {margin-top: 4px}
 .title {padding-bottom: 2px; border-bottom: 2px solid ${colors.accent}}
-.headline {padding-top: 4px; font-size: 12px; line-height: 20px; font-weight: 700}
+.statement {padding-top: 4px; justify-content: flex-start; flex-wrap: wrap}
+.headline {font-size: 12px; line-height: 20px; font-weight: 700}
 .figure {font-size: 18px}
 .pair {justify-content: space-between; align-items: flex-start; flex-wrap: wrap}
 .pair > div {width: ${PAGE.columnWidth}px}
 .block {padding-top: 8px}
-.print {padding-top: 5px}
+.block + .block {padding-top: 4px}
+.print {padding-top: 6px}
+.print + .print {padding-top: 2px}
+.print a {text-decoration: none}
 .notice {padding: 3px 8px; border-left: 3px solid}
 .row {padding: 2px 0; border-top: 1px solid ${colors.rule}}
-.fact {flex-wrap: wrap}
+.row span.fine {display: inline-block}
+.row p > :first-child {margin-right: 4px}
+.fact b {flex: none; max-width: 220px; text-align: right}
 .badge {display: inline-block; flex: none; max-width: 92px; padding: 0 4px; border: 1px solid; border-radius: 4px; font-size: 8px; line-height: 11px; font-weight: 700}
 
 .bar {align-items: center; gap: 8px; padding-top: 1px}
@@ -81,8 +87,8 @@ footer {padding-top: 14px}
 table {width: ${PAGE.textWidth}px; table-layout: fixed; border-spacing: 0}
 th, td {padding: 3px 8px 3px 0; vertical-align: baseline; border-bottom: 1px solid ${colors.rule}}
 th {border-bottom-color: ${colors.title}}
-th:nth-child(3) {width: 100px}
-th:nth-child(4) {width: 80px}
+th:first-child {width: 232px}
+tr > :last-child {width: 104px; padding-right: 0; text-align: right}
 ${TONES}`;
 
 export const stylesheet = ({regular, bold}: EmbeddedFonts): Markup =>

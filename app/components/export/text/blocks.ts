@@ -1,27 +1,48 @@
 import {formatNumber} from '../../../common/numbers';
-import type {Block, Quantity, RowView} from '../../report/model/blocks';
+import type {
+  Block,
+  Quantity,
+  RowView,
+  SeriesPoint,
+} from '../../report/model/blocks';
 import {valuesInWords} from '../../report/model/chartText';
 import {factLine} from '../document/factLine';
 import {lines, linkLine, wrapped} from './lines';
 
-const rowText = ({title, badge, subtitle, meta}: RowView): string =>
+const POINTS_A_LINE = 3;
+
+export const rowText = ({
+  title,
+  badge,
+  subtitle,
+  meta,
+  details,
+  link,
+}: RowView): string =>
   lines(
     wrapped(badge ? `${title} [${badge.text}]` : title, '- '),
     wrapped(subtitle, '  '),
     wrapped(meta, '  '),
-  );
-
-export const recordText = (row: RowView): string =>
-  lines(
-    rowText(row),
-    ...row.details.map(fact => wrapped(factLine(fact), '  ')),
-    linkLine(row.link?.url),
+    ...details.map(fact => wrapped(factLine(fact), '  ')),
+    linkLine(link?.url),
   );
 
 const quantities = (all: Quantity[]): string =>
   lines(
     ...all.map(({label, value}) =>
       wrapped(`${label}: ${formatNumber(value)}`, '- '),
+    ),
+  );
+
+const series = (points: SeriesPoint[]): string =>
+  lines(
+    ...points.map(
+      (_, index) =>
+        index % POINTS_A_LINE === 0 &&
+        wrapped(
+          valuesInWords(points.slice(index, index + POINTS_A_LINE)),
+          '- ',
+        ),
     ),
   );
 
@@ -36,7 +57,7 @@ function content(block: Block): string {
     case 'facts':
       return lines(...block.facts.map(fact => wrapped(factLine(fact), '- ')));
     case 'rows':
-      return lines(...block.rows.map(rowText));
+      return lines(...block.rows.map(row => rowText({...row, details: []})));
     case 'bars':
       return quantities(block.bars);
     case 'shares':
@@ -44,7 +65,7 @@ function content(block: Block): string {
     case 'columns':
       return quantities(block.columns);
     case 'sparkline':
-      return lines(wrapped(block.text), wrapped(valuesInWords(block.points)));
+      return lines(wrapped(block.text), series(block.points));
   }
 }
 

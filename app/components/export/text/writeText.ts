@@ -1,4 +1,4 @@
-import {compact, dotted} from '../../../common/lists';
+import {dotted} from '../../../common/lists';
 import type {SourceLine} from '../../report/model/sourceLines';
 import type {DocumentSection} from '../document/documentSection';
 import {factLine} from '../document/factLine';
@@ -8,7 +8,7 @@ import {
   SAMPLE_MARK,
   type ReportDocument,
 } from '../document/reportDocument';
-import {blockText, recordText} from './blocks';
+import {blockText, rowText} from './blocks';
 import {lines, linkLine, oneLine, paragraphs, wrapped} from './lines';
 
 const heading = (title: string): string =>
@@ -27,7 +27,7 @@ const sectionText = (section: DocumentSection): string =>
   paragraphs([
     lines(
       heading(section.title),
-      wrapped(compact([section.figure, section.headline]).join(' ')),
+      wrapped(section.statement),
       wrapped(section.detail),
       wrapped(section.scope),
       ...section.gaps.map(gap => wrapped(gap, '! ')),
@@ -39,7 +39,7 @@ const sectionText = (section: DocumentSection): string =>
     ),
     list('Sources:', section.sources.map(citation)),
     wrapped(section.records?.heading),
-    ...(section.records?.rows.map(recordText) ?? []),
+    ...(section.records?.rows.map(rowText) ?? []),
   ]);
 
 export function writeText(report: ReportDocument): string {
