@@ -76,11 +76,11 @@ export const greenBookTable: Table = {
 };
 
 const OFFICERS = {
-  '0000BX': 'BX President',
-  '0000BK': 'BK President',
-  '0000MN': 'MN President',
-  '0000QN': 'QN President',
-  '0000SI': 'SI President',
+  '000026': 'BX President',
+  '000027': 'BK President',
+  '000028': 'MN President',
+  '000029': 'QN President',
+  '000030': 'SI President',
   '000123': 'Comptroller',
   '000251': 'Mayor',
   '000396': 'Advocate',
