@@ -1,6 +1,7 @@
 import {apiErrorSchema, REQUEST_TIMEOUT_MS} from '@city/contract';
 import {onlineManager} from '@tanstack/react-query';
 import axios, {CanceledError, isAxiosError, type AxiosInstance} from 'axios';
+import axiosRetry from 'axios-retry';
 import type {z} from 'zod';
 import {SERVER_IS_SAFE, SERVER_URL} from '../../config/serverUrl';
 import {requestTicket} from './abandonRequests';
@@ -32,6 +33,12 @@ export const http: AxiosInstance = axios.create({
   baseURL: SERVER_URL,
   timeout: REQUEST_TIMEOUT_MS,
   transitional: {clarifyTimeoutError: true},
+});
+
+// A connection that breaks, as when one of several servers dies, gets one more try.
+axiosRetry(http, {
+  retries: 1,
+  retryCondition: ({code}) => code === 'ERR_NETWORK',
 });
 
 const offline = (): RequestFailure =>

@@ -41,6 +41,10 @@ test('none found and not published are told apart', () => {
 
 test.each([
   [
+    {count: 5, priorCount: 0, trendPct: 500},
+    '5 against none in the 90 days before.',
+  ],
+  [
     {count: 50, priorCount: 40, trendPct: 25},
     'Up 25% from 40 in the 90 days before.',
   ],

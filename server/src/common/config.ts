@@ -25,6 +25,8 @@ export class Config {
   /** The proxies whose word on a client's address is taken. */
   readonly trustProxy: string;
   readonly exampleAddresses: string[];
+  /** Off only for the doctor, whose every question must reach the city. */
+  readonly keepsCopies: boolean = true;
 
   constructor(variables: NodeJS.ProcessEnv) {
     const given = Object.entries(variables).map(([name, value]) => [

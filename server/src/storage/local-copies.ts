@@ -41,7 +41,7 @@ export class LocalCopies implements OnApplicationShutdown {
 
   keep(plan: CopyPlan): void {
     const {name, module, needs = []} = plan;
-    if (this.kept.has(name)) {
+    if (this.kept.has(name) || !this.config.keepsCopies) {
       return;
     }
     needs.forEach(need => this.keep(need));

@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {PART_KINDS} from '@city/contract';
 import axios from 'axios';
+import axiosRetry from 'axios-retry';
 import which from 'which';
 import {EXAMPLE_ADDRESSES} from '../../../stand-in/city/buildings.ts';
 import {runServer} from '../../../stand-in/run-server.ts';
@@ -42,6 +43,11 @@ async function balance(servers) {
     socketPath,
     baseURL: 'http://127.0.0.1',
     proxy: false,
+  });
+  // As the app does: nginx cannot repeat an answer that it has begun to pass on.
+  axiosRetry(client, {
+    retries: 1,
+    retryCondition: ({message}) => /aborted|hang up/.test(message),
   });
   await until(() => client.get('/health'));
   return async (path, params) => (await client.get(path, {params})).data;

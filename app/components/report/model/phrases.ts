@@ -50,6 +50,9 @@ export function trendSentence({count, priorCount, trendPct}: Summary): string {
   if (count === priorCount) {
     return count === 0 ? `None ${before} either.` : `The same as ${before}.`;
   }
+  if (priorCount === 0) {
+    return `${formatNumber(count)} against none ${before}.`;
+  }
   if (Math.min(count, priorCount) < SMALL_COUNT || trendPct === 0) {
     return `${formatNumber(count)} against ${formatNumber(priorCount)} ${before} (${trendPct > 0 ? '+' : ''}${formatNumber(trendPct)}%).`;
   }

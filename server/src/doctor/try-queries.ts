@@ -1,0 +1,42 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import type {ApiError, Provenance} from '@city/contract';
+import type {Config} from '../common/config.ts';
+import {createServer} from '../create-server.ts';
+import type {Finding} from './examine-source.ts';
+import {SAMPLE_REQUESTS} from './sample-requests.ts';
+
+/** Sends each sample through a server with no copies and no cache, so that every query reaches the city. */
+export async function tryQueries(config: Config): Promise<Finding[]> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'city-doctor-'));
+  const app = await createServer({
+    ...config,
+    dataDir,
+    keepsCopies: false,
+    rateLimitPerMin: 0,
+  });
+  try {
+    await app.init();
+    const findings: Finding[] = [];
+    for (const round of SAMPLE_REQUESTS) {
+      const tried = round.map(async (url): Promise<Finding> => {
+        const reply = await app.inject(url);
+        const {message = '', sources = []} =
+          reply.json<Partial<ApiError & Provenance>>();
+        const failed = sources
+          .filter(({status}) => status === 'error')
+          .map(({datasetId}) => `${datasetId} failed`);
+        return {
+          subject: url,
+          differences: reply.statusCode === 200 ? failed : [message],
+        };
+      });
+      findings.push(...(await Promise.all(tried)));
+    }
+    return findings;
+  } finally {
+    await app.close();
+    await rm(dataDir, {recursive: true});
+  }
+}
