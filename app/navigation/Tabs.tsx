@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import {HomeScreen} from '../components/home/HomeScreen';
+import {MapScreen} from '../components/map/MapScreen';
 import {colors, fonts} from '../styles/tokens';
 import {Icon, type IconName} from '../ui/Icon';
 
@@ -29,5 +30,6 @@ export const Tabs = createBottomTabNavigator({
   },
   screens: {
     Home: {screen: HomeScreen, options: icons('home-outline', 'home')},
+    Map: {screen: MapScreen, options: icons('map-outline', 'map')},
   },
 });

@@ -4,12 +4,14 @@ import {entitlementSchema} from '../services/billing/entitlement';
 import {activePlaceSchema, activePlaceSlice} from './activePlace';
 import {entitlementSlice} from './entitlement';
 import {exportChoicesSchema, exportChoicesSlice} from './exportChoices';
+import {layersSchema, layersSlice} from './layers';
 import {settingsSchema, settingsSlice} from './settings';
 
 export const slicesReducer = combineSlices(
   activePlaceSlice,
   entitlementSlice,
   exportChoicesSlice,
+  layersSlice,
   settingsSlice,
 );
 
@@ -22,5 +24,6 @@ export const SLICE_SCHEMAS: {
   activePlace: activePlaceSchema,
   entitlement: entitlementSchema,
   exportChoices: exportChoicesSchema,
+  layers: layersSchema,
   settings: settingsSchema,
 };

@@ -98,3 +98,26 @@ export const typeScale = {
     color: colors.secondary,
   },
 } as const;
+
+/** The browser's base map, and a color for each layer that white is readable on. */
+export const mapColors = {
+  water: '#D5E5EF',
+  land: '#FAF9F6',
+  shore: '#A9BFCC',
+  border: '#D9D5CC',
+  incidents: '#B3261E',
+  complaints311: '#6B4BB8',
+  restaurants: '#666666',
+  construction: '#8A6100',
+  closures: '#B8431A',
+  violations: '#A82A72',
+  rodents: '#5F4636',
+  schools: '#0B7078',
+  parking: '#33475B',
+} as const;
+
+/** For what floats over the map, where a card's shadow would be lost. */
+export const floating = {
+  backgroundColor: colors.surface,
+  boxShadow: '0 1px 6px rgba(0, 0, 0, 0.2)',
+} as const;

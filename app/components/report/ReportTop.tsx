@@ -3,6 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {colors, space} from '../../styles/tokens';
+import {ShowOnMap} from '../map/ShowOnMap';
 import {BlockSummary} from './BlockSummary';
 import {AddressHeading} from './overview/AddressHeading';
 import {ReportFreshness} from './ReportFreshness';
@@ -22,6 +23,7 @@ function Top({address, onRefresh, onChoose}: Props): ReactElement {
           <ReportNotices address={address} />
           <AddressHeading address={address} />
         </View>
+        <ShowOnMap address={address} />
         <ReportFreshness address={address} onRefresh={onRefresh} />
       </View>
       <View style={layout.page}>

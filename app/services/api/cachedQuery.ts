@@ -13,7 +13,11 @@ export type Answer<T> = {
 
 export type CachedQuery<T> = UseQueryOptions<Answer<T>>;
 
-type CachedRequest<T> = ApiRequest<T> & {ttlSec: number};
+type CachedRequest<T> = ApiRequest<T> & {
+  ttlSec: number;
+  /** Of a path's requests with the same slot, the device keeps only the last answer, for offline use. */
+  slot?: object;
+};
 
 const hasFailedSource = ({sources}: Partial<Provenance>): boolean =>
   sources?.some(({status}) => status !== 'ok') ?? false;
@@ -22,9 +26,10 @@ async function read<T extends object>(
   request: CachedRequest<T>,
   acceptStored: boolean,
 ): Promise<Answer<T>> {
-  const key = JSON.stringify([SERVER_URL, request.path, request.params]);
+  const {path, params, slot} = request;
+  const key = JSON.stringify([SERVER_URL, path, slot ?? params]);
   const stored = await readCache(key, request.schema);
-  if (acceptStored && stored && stored.expiresAt > Date.now()) {
+  if (acceptStored && !slot && stored && stored.expiresAt > Date.now()) {
     return {...stored, offline: false};
   }
   try {

@@ -16,7 +16,7 @@ export type Suggestions = {addresses: Address[]; noMatch?: EmptyReason};
 
 export async function findAddresses(
   text: string,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Suggestions> {
   const {value, headers} = await get(
     {path: '/geocode', params: {q: text}, schema: addressSchema.array()},

@@ -9,12 +9,19 @@ export type Lookup = {
   box?: Box;
   period?: Period;
   keys?: string[];
-  /** Keeps the newest rows, where the dataset has a date. */
+  /** Keeps the newest rows. Among those of one day, or with no date, a copy scatters its choice. */
   limit?: number;
 };
 
 /** Parsing an outline costs more than keeping it. */
 const KEEP_PARSED_FROM_BYTES = 4000;
+
+/** The city lists rows street by street, so ties are shuffled to spread a cut list over the map. */
+const NEWEST_FIRST = 'day DESC, id * 2654435761 % 4294967296';
+const IN_BOX =
+  'north >= @south AND south <= @north AND east >= @west AND west <= @east';
+/** With this many rows in a box, meeting the first few in order is quicker than sorting them all. */
+const CROWD = 35_000;
 
 /** Creates a copy's tables and returns the function that adds a page of rows. */
 export function rowWriter(
@@ -23,6 +30,7 @@ export function rowWriter(
 ): (rows: object[]) => void {
   db.exec(`CREATE TABLE rows (id INTEGER PRIMARY KEY, key TEXT, day TEXT, json TEXT NOT NULL);
            CREATE INDEX rows_by_key ON rows (key) WHERE key IS NOT NULL;
+           CREATE INDEX rows_in_order ON rows (${NEWEST_FIRST});
            CREATE VIRTUAL TABLE boxes USING rtree (id, south, north, west, east);`);
   const addRow = db.prepare(
     'INSERT INTO rows (key, day, json) VALUES (?, ?, ?)',
@@ -46,6 +54,21 @@ export function rowWriter(
   });
 }
 
+/** `CROSS JOIN` makes SQLite start from the table on its left. */
+function tablesFor(db: Database, {box, limit}: Lookup): string {
+  if (!box) {
+    return 'rows';
+  }
+  const crowded =
+    limit &&
+    db
+      .prepare(`SELECT 1 FROM boxes WHERE ${IN_BOX} LIMIT 1 OFFSET ${CROWD}`)
+      .get(box);
+  return crowded
+    ? 'rows INDEXED BY rows_in_order CROSS JOIN boxes USING (id)'
+    : 'boxes CROSS JOIN rows USING (id)';
+}
+
 const parsedRows = new WeakMap<Database, Map<number, object>>();
 
 export function copiedRows(
@@ -53,14 +76,11 @@ export function copiedRows(
   {box, period, keys, limit}: Lookup,
 ): object[] {
   const sql = [
-    box
-      ? 'SELECT id FROM boxes CROSS JOIN rows USING (id) WHERE true'
-      : 'SELECT id FROM rows WHERE true',
-    box &&
-      'AND north >= @south AND south <= @north AND east >= @west AND west <= @east',
+    `SELECT id FROM ${tablesFor(db, {box, limit})} WHERE true`,
+    box && `AND ${IN_BOX}`,
     period && 'AND day BETWEEN @from AND @to',
     keys && 'AND key IN (SELECT value FROM json_each(@keys))',
-    limit && 'ORDER BY day DESC, id LIMIT @limit',
+    limit && `ORDER BY ${NEWEST_FIRST} LIMIT @limit`,
   ];
   const ids = db
     .prepare<object, number>(sql.filter(Boolean).join(' '))

@@ -13,7 +13,7 @@ import {rowWriter} from './copied-rows.ts';
 import {refuseShrinkage} from './shrinkage.ts';
 
 /** Raise it when the tables change, or the way in which a cell is read. */
-const LAYOUT = 1;
+const LAYOUT = 2;
 
 export type DatasetSummary = {span: Span; updatedOn?: Day; rowCount: number};
 

@@ -1,18 +1,12 @@
-import {
-  LIFETIME_SEC,
-  type Box,
-  type Period,
-  type RestaurantRecord,
-} from '@city/contract';
-import {isDuring} from '../common/calendar.ts';
-import {newestFirst} from '../common/collections.ts';
+import {LIFETIME_SEC, type Box, type RestaurantRecord} from '@city/contract';
 import {restaurantRecords} from '../datasets/restaurant-records.ts';
 import {restaurantInspections} from '../datasets/restaurants.source.ts';
 import {number, timestamp} from '../sources/column-types.ts';
 import type {Placed, Row} from '../sources/dataset.ts';
 import {atLatLon} from '../sources/position.ts';
-import {columns} from '../sources/soql.ts';
+import {ascending, columns} from '../sources/soql.ts';
 import type {Copy, CopyContext, CopyPlan} from '../storage/copy-plan.ts';
+import {inBatches} from './batches.ts';
 import {copiedRows, rowWriter} from './copied-rows.ts';
 import {planOf} from './dataset-plans.ts';
 import type {Inquiry} from './inquiry.ts';
@@ -20,6 +14,8 @@ import type {Inquiry} from './inquiry.ts';
 /** Raise it when a restaurant's record changes. */
 const LAYOUT = 1;
 const RESTAURANTS_AT_ONCE = 1000;
+
+type Search = {box: Box; limit?: number};
 
 const field = columns({date: timestamp, lat: number, lon: number});
 
@@ -73,10 +69,32 @@ export const restaurantsPlan: CopyPlan = {
   },
 };
 
-/** The restaurants in a box. `period` and `limit` go by the day of the last inspection. */
+/** A limit counts restaurants, not rows: a grade taken from some of a restaurant's rows could be wrong. */
+async function inspectionsIn(
+  inquiry: Inquiry,
+  {box, limit}: Search,
+): Promise<Row<typeof restaurantInspections>[] | undefined> {
+  if (!limit) {
+    return inquiry.lookUp(restaurantInspections, {box});
+  }
+  const {key, position} = restaurantInspections;
+  const chosen = await inquiry.select(
+    restaurantInspections,
+    {camis: key},
+    {where: position.inBox(box), group: [key], order: [ascending(key)], limit},
+  );
+  return (
+    chosen &&
+    inBatches(
+      chosen.map(({camis}) => camis),
+      keys => inquiry.lookUp(restaurantInspections, {keys}),
+    )
+  );
+}
+
 export async function restaurantsIn(
   inquiry: Inquiry,
-  lookup: {box: Box; period?: Period; limit?: number},
+  lookup: Search,
 ): Promise<RestaurantRecord[] | undefined> {
   // Read through the inspections' copy, whose age is that of the facts.
   const folded = inquiry.copied(
@@ -89,13 +107,6 @@ export async function restaurantsIn(
   if (folded) {
     return folded as RestaurantRecord[];
   }
-  const {box, period, limit} = lookup;
-  const rows = await inquiry.lookUp(restaurantInspections, {box});
-  return (
-    rows &&
-    restaurantRecords(rows)
-      .filter(({date}) => !period || isDuring(date, period))
-      .sort(newestFirst)
-      .slice(0, limit)
-  );
+  const rows = await inspectionsIn(inquiry, lookup);
+  return rows && restaurantRecords(rows);
 }

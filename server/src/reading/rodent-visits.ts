@@ -8,7 +8,7 @@ import {rowsNear} from './nearby.ts';
 export const foundRats = ({result}: VisitRecord): boolean => result === 'rats';
 
 /** The city repeats some rows. If the copies disagree, a finding of rats stands. */
-const eachOnce = (visits: VisitRecord[]): VisitRecord[] =>
+export const eachOnce = (visits: VisitRecord[]): VisitRecord[] =>
   uniqueBy([...visits.filter(foundRats), ...visits], ({id}) => id).sort(
     newestFirst,
   );

@@ -66,7 +66,9 @@ export function signRow(sign: ParkingSign, reader: Reader): RowView {
     details: facts({
       Curb: curbName(sign),
       Between: sign.between,
-      Distance: distanceAway(sign, reader) ?? 'The city gives no position',
+      Distance:
+        distanceAway(sign, reader) ??
+        (sign.lat === undefined && 'The city gives no position'),
       Direction: arrowWords(sign),
       Meaning: understood
         ? compact(kinds.map(({meaning}) => meaning)).join(' ')

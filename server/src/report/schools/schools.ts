@@ -41,7 +41,10 @@ async function fartherSchools(
   });
 }
 
-function withResults(inquiry: Inquiry, listed: SchoolRecord[]): SchoolRecord[] {
+export function withResults(
+  inquiry: Inquiry,
+  listed: SchoolRecord[],
+): SchoolRecord[] {
   const rows = inquiry.lookUpCopy(schoolQuality, {
     keys: listed.map(({dbn}) => dbn),
   });
