@@ -6,8 +6,8 @@ import {
   joinKey,
   keyBeginnings,
   keyOf,
-  oneSlipApart,
 } from './fold.ts';
+import {oneSlipApart} from './slips.ts';
 import {aliasesOf} from './street-aliases.ts';
 import type {Parse} from './typed-address.ts';
 
