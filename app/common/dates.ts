@@ -19,6 +19,12 @@ export const formatClock = (clock: string): string =>
 export const formatInstant = (time: Instant): string =>
   `${formatDay(time)}, ${formatClock(time.slice(11, 16))}`;
 
+/** Leaves out midnight, which is what the city writes when it gives no time. */
+export function formatDayAndTime(time: Instant, pattern?: string): string {
+  const [day, clock] = [formatDay(time, pattern), time.slice(11, 16)];
+  return clock === '00:00' ? day : `${day}, ${formatClock(clock)}`;
+}
+
 export function formatPeriod({from, to}: Period): string {
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatDay(from, sameYear ? 'MMM d' : undefined)} to ${formatDay(to)}`;

@@ -2,8 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import {GovernmentScreen} from '../components/government/GovernmentScreen';
 import {HomeScreen} from '../components/home/HomeScreen';
 import {MapScreen} from '../components/map/MapScreen';
+import {NewsScreen} from '../components/news/NewsScreen';
 import {colors, fonts} from '../styles/tokens';
 import {Icon, type IconName} from '../ui/Icon';
 
@@ -31,5 +33,13 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: {screen: HomeScreen, options: icons('home-outline', 'home')},
     Map: {screen: MapScreen, options: icons('map-outline', 'map')},
+    Government: {
+      screen: GovernmentScreen,
+      options: icons('bank-outline', 'bank'),
+    },
+    News: {
+      screen: NewsScreen,
+      options: icons('newspaper-variant-outline', 'newspaper-variant'),
+    },
   },
 });

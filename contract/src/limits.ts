@@ -14,6 +14,7 @@ export const RADIUS_M = {
 
 export const LIFETIME_SEC = {
   layer: 15 * 60,
+  feed: 15 * 60,
   section: 6 * 3600,
   civic: 24 * 3600,
 } as const;

@@ -9,6 +9,7 @@ import {Icon} from '../../ui/Icon';
 import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {Touchable} from '../../ui/Touchable';
+import {LatestNews} from '../news/LatestNews';
 import {SavedPlaces} from '../places/SavedPlaces';
 import {NearMe} from './NearMe';
 
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactElement {
             />
           }
         />
+        <LatestNews />
       </ScrollView>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import type {Address} from '@city/contract';
 import type {ReactElement} from 'react';
-import {formatInstant} from '../../common/dates';
 import {useOnline} from '../../services/useOnline';
 import {Notice} from '../../ui/Notice';
+import {OfflineNotice} from '../../ui/OfflineNotice';
 import {useReportStatus} from './useReportStatus';
 import {useSection} from './useSection';
 
@@ -17,13 +17,7 @@ export function ReportNotices({address}: Props): ReactElement {
   return (
     <>
       {warning ? <Notice tone="danger" text={warning} /> : null}
-      {asOf && (unreachable || !online) ? (
-        <Notice
-          tone="caution"
-          icon="cloud-off-outline"
-          text={`Offline — showing data from ${formatInstant(asOf)}`}
-        />
-      ) : null}
+      {asOf && (unreachable || !online) ? <OfflineNotice asOf={asOf} /> : null}
     </>
   );
 }

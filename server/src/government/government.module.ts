@@ -1,4 +1,6 @@
 import {Module} from '@nestjs/common';
+import {GovernmentController} from './government.controller.ts';
+import {GovernmentService} from './government.service.ts';
 
-@Module({})
+@Module({controllers: [GovernmentController], providers: [GovernmentService]})
 export class GovernmentModule {}

@@ -22,9 +22,11 @@ export const DISTRICT_MAPS = {
   congress: congressionalDistricts,
 };
 
+type DistrictKind = keyof typeof DISTRICT_MAPS;
+
 /** Each is `null` where the map has none, and absent where it could not be checked. */
 export type Districts = {
-  [Kind in keyof typeof DISTRICT_MAPS]?: string | null;
+  [Kind in DistrictKind]?: string | null;
 } & {borough?: Borough | null};
 
 const HIGHEST_BOARD = 18;
@@ -42,14 +44,15 @@ export async function districtAt(
 export async function districtsAt(
   inquiry: Inquiry,
   point: Point,
+  kinds = Object.keys(DISTRICT_MAPS) as DistrictKind[],
 ): Promise<Districts> {
   // A board's number does not give the borough: Marble Hill is in Manhattan, under a Bronx board.
   const [digit, districts] = await Promise.all([
     districtAt(inquiry, {...boroughs, key: boroughs.columns.borocode}, point),
     Promise.all(
-      Object.entries(DISTRICT_MAPS).map(async ([kind, map]) => [
+      kinds.map(async kind => [
         kind,
-        await districtAt(inquiry, map, point),
+        await districtAt(inquiry, DISTRICT_MAPS[kind], point),
       ]),
     ),
   ]);
