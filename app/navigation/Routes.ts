@@ -3,7 +3,10 @@ import {
   type StaticParamList,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {AlertScreen} from '../components/alerts/AlertScreen';
 import {BrowserScreen} from '../components/browser/BrowserScreen';
+import {HistoryScreen} from '../components/history/HistoryScreen';
+import {SnapshotScreen} from '../components/history/SnapshotScreen';
 import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {PaywallScreen} from '../components/paywall/PaywallScreen';
 import {RecordsScreen} from '../components/report/records/RecordsScreen';
@@ -29,6 +32,9 @@ const stack = createNativeStackNavigator({
         Search: SearchScreen,
         Report: ReportScreen,
         Records: RecordsScreen,
+        History: HistoryScreen,
+        Snapshot: SnapshotScreen,
+        Alert: AlertScreen,
         Browser: BrowserScreen,
         Paywall: PaywallScreen,
         Settings: SettingsScreen,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {useAlertChecks} from '../notifications/useAlertChecks';
 import {navigationTheme} from '../styles/themes';
 import {colors, COLUMN_WIDTH} from '../styles/tokens';
 import {Button} from '../ui/Button';
@@ -9,6 +10,7 @@ import {EmptyState} from '../ui/EmptyState';
 import {Toaster} from '../ui/Toaster';
 import {Routes} from './Routes';
 import {SampleBanner} from './SampleBanner';
+import {useNotificationTaps} from './useNotificationTaps';
 
 const afterCrash = ({resetErrorBoundary}: FallbackProps): ReactElement => (
   <EmptyState
@@ -20,12 +22,18 @@ const afterCrash = ({resetErrorBoundary}: FallbackProps): ReactElement => (
 );
 
 export function Shell(): ReactElement {
+  const taps = useNotificationTaps();
+  useAlertChecks();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.column}>
       <StatusBar barStyle="dark-content" />
       <SampleBanner />
       <ErrorBoundary fallbackRender={afterCrash}>
-        <Routes theme={navigationTheme} documentTitle={{enabled: false}} />
+        <Routes
+          {...taps}
+          theme={navigationTheme}
+          documentTitle={{enabled: false}}
+        />
       </ErrorBoundary>
       <Toaster />
     </SafeAreaView>

@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import {AlertsScreen} from '../components/alerts/AlertsScreen';
 import {GovernmentScreen} from '../components/government/GovernmentScreen';
 import {HomeScreen} from '../components/home/HomeScreen';
 import {MapScreen} from '../components/map/MapScreen';
@@ -40,6 +41,10 @@ export const Tabs = createBottomTabNavigator({
     News: {
       screen: NewsScreen,
       options: icons('newspaper-variant-outline', 'newspaper-variant'),
+    },
+    Alerts: {
+      screen: AlertsScreen,
+      options: {...icons('bell-outline', 'bell'), lazy: false},
     },
   },
 });

@@ -3,6 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {colors, space} from '../../styles/tokens';
+import {HistoryLink} from '../history/HistoryLink';
 import {ShowOnMap} from '../map/ShowOnMap';
 import {BlockSummary} from './BlockSummary';
 import {AddressHeading} from './overview/AddressHeading';
@@ -28,6 +29,7 @@ function Top({address, onRefresh, onChoose}: Props): ReactElement {
       </View>
       <View style={layout.page}>
         <BlockSummary address={address} onChoose={onChoose} />
+        <HistoryLink address={address} />
       </View>
     </View>
   );

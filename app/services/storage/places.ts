@@ -4,7 +4,9 @@ import {z} from 'zod';
 import {allowance, allows} from '../billing/gates';
 import {database} from './database';
 import {PlaceModel} from './models/PlaceModel';
+import {snapshotsOf} from './snapshots';
 import {useRows} from './useRows';
+import {destroyWatchAreas} from './watchAreas';
 
 export const LABEL_MAX_CHARS = 40;
 
@@ -55,6 +57,9 @@ const asSavedPlace = ({
 export const useSavedPlaces = (): SavedPlace[] | undefined =>
   useRows(newestFirst, asSavedPlace);
 
+export const readPlace = async (id: string): Promise<SavedPlace> =>
+  asSavedPlace(await places.find(id));
+
 export const placeAt = (
   saved: SavedPlace[],
   address: Address,
@@ -95,5 +100,11 @@ export const savePlace = (
       : places.create(fill));
   });
 
+/** With its watch areas, their seen ids and alerts, and its past reports. */
 export const deletePlace = (id: string): Promise<void> =>
-  database.write(async () => (await places.find(id)).destroyPermanently());
+  database.write(async () =>
+    destroyWatchAreas(Q.where('place_id', id), [
+      await places.find(id),
+      ...(await snapshotsOf(id).fetch()),
+    ]),
+  );

@@ -109,5 +109,7 @@ export const distanceAway = (
 export const whenAndWhere = (record: CityRecord, reader: Reader): string =>
   dotted(record.date && formatDay(record.date), distanceAway(record, reader));
 
-export const sourceLink = ({sourceUrl}: CityRecord): Link | undefined =>
+export const sourceLink = ({
+  sourceUrl,
+}: Pick<CityRecord, 'sourceUrl'>): Link | undefined =>
   sourceUrl ? {label: 'Official record', url: sourceUrl} : undefined;
