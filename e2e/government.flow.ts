@@ -42,7 +42,7 @@ test('all three segments follow the active place', async ({page, city}) => {
   await district.getByRole('link', {name: /Bedford Avenue Rezoning/}).click();
 
   await openTab(page, 'Representatives');
-  const member = button(page, /Sample Council Member 35/);
+  const member = button(page, /Sample Member 35/);
   await member.waitFor();
   expect(await seriousAccessFaults(page)).toEqual([]);
   await member.click();

@@ -47,7 +47,7 @@ function boardHearing(place: Neighbourhood): PortalRow {
     agency_name: 'Community Boards',
     event_date: stamp(daysAgo(-2 - ((index * 4) % 13)), '18:30:00'),
     building_name: `${name} Community Center`,
-    additional_description_1: `<p>BOROUGH OF ${borough.name.toUpperCase()}</p><p>COMMUNITY BOARD NO.&nbsp;${districtOf(place, 'board')} will hear from the public.</p>`,
+    additional_description_1: `<p>BOROUGH OF ${borough.name.toUpperCase()}</p><p>COMMUNITY BOARD NO.&nbsp;${districtOf(place, 'board') % 100} will hear from the public.</p>`,
   });
 }
 

@@ -29,18 +29,18 @@ type Props = {item: GovItem};
 
 export function ItemCard({item}: Props): ReactElement {
   const {type, title, body, agency, date, district, near, sourceUrl} = item;
+  const [lead, aside] =
+    type === 'hearing'
+      ? [formatDayAndTime(date, 'EEEE'), body]
+      : [body, formatDay(date, 'MMM\u00a0d,\u00a0yyyy')];
   const tint = near ? colors.accentText : colors.secondary;
   return (
     <FeedCard
       title={title}
       page={{url: sourceUrl, title: agency ?? title}}
       tile={tile(item)}>
-      <AppText>
-        {type === 'hearing'
-          ? dotted(formatDayAndTime(date, 'EEE'), body)
-          : dotted(body, formatDay(date))}
-      </AppText>
-      {agency ? <AppText variant="caption">{agency}</AppText> : null}
+      {lead ? <AppText>{lead}</AppText> : null}
+      <AppText variant="caption">{dotted(agency, aside)}</AppText>
       {district ? (
         <View style={[layout.row, styles.district]}>
           <Icon

@@ -5,7 +5,7 @@ type Wording = {none: string; noneInDistrict: string; scope: string};
 export const TOPICS: Record<GovTopic, Wording> = {
   hearings: {
     none: 'No upcoming hearings are announced',
-    noneInDistrict: 'No upcoming hearing’s notice names your district.',
+    noneInDistrict: 'No hearing notice names your district.',
     scope:
       'These are the hearings announced in the City Record, often only two weeks ahead. Most City Council and community board meetings are not in it. Plans change, so confirm before you go.',
   },

@@ -46,7 +46,7 @@ test('a story and a hearing open in the in-app browser', async () => {
     '/news': reply([story('Bus lanes')]),
     '/government/hearings': reply([HEARING]),
   });
-  await screen.findByText('Tue, 6:30 pm');
+  await screen.findByText('Tuesday, 6:30 pm');
   await press(/Budget hearing/, 'link');
   expect(openedPage()).toBe(HEARING.sourceUrl);
   await press('Back');
@@ -71,7 +71,7 @@ test('pulling brings new stories, and a failed pull keeps them', async () => {
 test.each([
   ['No upcoming hearings are announced', [], {}],
   ['Not published yet', [], {unpublished: true}],
-  ['No upcoming hearing’s notice names your district.', [HEARING], {}],
+  ['No hearing notice names your district.', [HEARING], {}],
   [
     'Could not be checked: Maps.',
     [HEARING],
@@ -83,6 +83,8 @@ test.each([
     '/government/hearings': reply(items, {district: 'District 8', ...fields}),
   });
   expect(
-    await screen.findByText(/^(No upcoming|Not published|Could not be)/),
+    await screen.findByText(
+      /^(No upcoming|No hearing|Not published|Could not be)/,
+    ),
   ).toHaveTextContent(text);
 });

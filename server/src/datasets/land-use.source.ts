@@ -55,7 +55,7 @@ export function projectItem(row: Project): GovItem {
     type: stage === FINISHED ? 'decision' : 'policy',
     title: noticeTitle(row.project_name ?? '') || 'Land use application',
     body: stage,
-    agency: 'City Planning (land use)',
+    agency: 'City Planning',
     date: toInstant(row.current_milestone_date),
     sourceUrl: `https://zap.planning.nyc.gov/projects/${encodeURIComponent(row.project_id)}`,
   };

@@ -1,5 +1,6 @@
 import {LIFETIME_SEC} from '@city/contract';
 import {LRUCache} from 'lru-cache';
+import {instantAt} from '../common/calendar.ts';
 import {compareText, groupBy, uniqueBy} from '../common/collections.ts';
 import {textOfHtml} from '../common/html.ts';
 import {
@@ -12,6 +13,7 @@ import {atLeast, descending} from '../sources/soql.ts';
 import type {Located} from './area.ts';
 import {areaOfNotice} from './named-areas.ts';
 
+const SITTING_MS = 3 * 3600_000;
 const AMENDMENT = /^\W*(correct(ion|ed)|cancel+(ation|ed)|postponed)\b\W*/i;
 
 // Every request sees the same notices, and their text is slow to read.
@@ -24,6 +26,10 @@ const located = new LRUCache<string, Located, HearingNotice>({
     return {item, area: areaOfNotice(item, text)};
   },
 });
+
+/** One without a time is listed for its whole day. */
+const isOver = ({item: {date}}: Located): boolean =>
+  !date.includes('T00:00') && date < instantAt(Date.now() - SITTING_MS);
 
 const occasion = ({item, area}: Located): string =>
   [
@@ -45,5 +51,6 @@ export async function upcomingHearings(inquiry: Inquiry): Promise<Located[]> {
   );
   return [...groupBy(notices, occasion).values()]
     .flatMap(same => (AMENDMENT.test(same[0].item.title) ? [same[0]] : same))
+    .filter(hearing => !isOver(hearing))
     .sort((a, b) => compareText(a.item.date, b.item.date));
 }

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {govListSchema} from '@city/contract';
+import {TZDate} from '@date-fns/tz';
+import {subHours} from 'date-fns/subHours';
 import {CLEAN, TROUBLED} from '../../../stand-in/city/buildings.ts';
+import {daysAgo, stamp} from '../../../stand-in/city/days.ts';
 import {boroughTables} from '../../../stand-in/tables/boroughs.table.ts';
 import {
   hearingRow,
@@ -26,7 +29,14 @@ const api = await startApi({
     [NOTICES]: [
       hearingRow('Held yesterday', -1),
       hearingRow('An employee', 1, {section_name: 'Changes in Personnel'}),
+      hearingRow('Held hours ago', 0, {
+        event_date:
+          subHours(TZDate.tz('America/New_York'), 4)
+            .toISOString()
+            .slice(0, 14) + '30:00.000',
+      }),
       hearingRow('Pension meeting', 0, {
+        event_date: stamp(daysAgo(0)),
         street_address_1: '209 Joralemon Street',
         ...saying('At 209 Joralemon Street, Borough of Brooklyn'),
       }),
