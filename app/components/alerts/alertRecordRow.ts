@@ -20,6 +20,7 @@ export function alertRecordRow(record: AlertRecord, units: Units): RowView {
         ? `${formatDistance(distanceM, units)} away`
         : undefined,
       When: when,
+      Status: record.status === 'closed' && 'Already closed',
       Source: source,
     }),
     tags: [],

@@ -5,6 +5,7 @@ import {
   type AreaFeed,
   type AreaQuery,
   type AreaRecord,
+  type Day,
 } from '@city/contract';
 import {addDays} from '../common/calendar.ts';
 import {newestFirst, uniqueBy} from '../common/collections.ts';
@@ -45,22 +46,40 @@ async function currentRecords(
   }
 }
 
+/** The first day to read, given where the phone left off, and where its next check should start. */
+function startingDays(
+  inquiry: Inquiry,
+  {dataset, lookBackDays}: Feed,
+  leftOff: Day | undefined,
+): {start: Day; resumeFrom: Day} {
+  const {today} = inquiry;
+  const newest = isDated(dataset) ? lastKnownDay(inquiry, dataset) : today;
+  const usual = addDays(newest ?? today, -lookBackDays);
+  // The middle one of the three is the wanted day, kept within its bounds.
+  const [, start = usual] = [
+    addDays(usual, -CATCH_UP_DAYS),
+    leftOff ?? usual,
+    today,
+  ].sort();
+  // While a source's lag is unknown, moving on could skip days that it has yet to publish.
+  return {start, resumeFrom: newest ? usual : start};
+}
+
 export async function readFeed(
   inquiry: Inquiry,
   feed: Feed,
   {lat, lon, radiusM, from}: AreaQuery,
 ): Promise<AreaFeed> {
-  const {key, category, dataset, lookBackDays} = feed;
-  const newest = isDated(dataset) && lastKnownDay(inquiry, dataset);
-  const resumeFrom = addDays(newest || inquiry.today, -lookBackDays);
+  const {key, category, dataset} = feed;
+  const {start, resumeFrom} = startingDays(
+    inquiry,
+    feed,
+    new Map(from).get(key),
+  );
   const heading = {key, category, name: dataset.name, resumeFrom};
   if (isDated(dataset) && isKnownEmpty(inquiry, dataset)) {
     return {...heading, status: 'unpublished', records: []};
   }
-  const wanted = new Map(from).get(key) ?? resumeFrom;
-  const earliest = addDays(resumeFrom, -CATCH_UP_DAYS);
-  // The middle one of the three is the wanted day, kept within its bounds.
-  const [, start = wanted] = [earliest, wanted, inquiry.today].sort();
   const records = await currentRecords(inquiry, feed, {
     centre: {lat, lon},
     radiusM,

@@ -135,7 +135,7 @@ test('a police release is one record with its dates', async () => {
     crime.records.map(({title, period}) => [title, period]),
     [
       [
-        '3 crimes reported',
+        '3 crimes reported in the area',
         {from: shiftDay(LAST_CRIME_DAY, -89), to: LAST_CRIME_DAY},
       ],
     ],
@@ -159,6 +159,18 @@ test('a source fails alone, and its earlier reply does not stand in', async t =>
     assert.equal(housingViolations.status, 'failed');
     assert.ok(Object.values(others).every(({status}) => status === 'complete'));
   }
+});
+
+test('while a source’s lag is unknown, the next check starts no later than this one', async () => {
+  const starting = await startApi({ready: false, faults: {'*': {status: 500}}});
+  const {body} = await starting.get('/alerts', {
+    lat: TROUBLED.lat,
+    lon: TROUBLED.lon,
+    radiusM: 150,
+    categories: 'complaints311',
+    from: `requests:${daysAgo(15)}`,
+  });
+  assert.equal(body.feeds[0].resumeFrom, daysAgo(15));
 });
 
 test('a bad area is refused with the cause', async () => {

@@ -9,6 +9,7 @@ const alertRecordSchema = z.object({
   title: z.string(),
   source: z.string(),
   detail: z.string().optional(),
+  status: z.string().optional(),
   date: z.string().optional(),
   period: z.object({from: z.string(), to: z.string()}).optional(),
   address: z.string().optional(),

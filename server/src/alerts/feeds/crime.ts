@@ -42,7 +42,7 @@ export const crimeFeed: Feed = {
         id: `crime-release-${last}`,
         datasetId: crimeThisYear.id,
         kind: 'crime',
-        title: `${crimes(reported.length)} reported`,
+        title: `${crimes(reported.length)} reported in the area`,
         detail: commonest ? `Most reported: ${commonest}` : undefined,
         date: toInstant(`${last}T00:00:00`),
         period,
