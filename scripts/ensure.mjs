@@ -91,7 +91,10 @@ function build({inputs, outputs, command}) {
 }
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
-install();
+// `prepare` runs at the end of an install, and must not start another.
+if (process.env.npm_lifecycle_event !== 'prepare') {
+  install();
+}
 for (const [name, target] of Object.entries(TARGETS)) {
   if (process.argv.includes(name)) {
     build(target);

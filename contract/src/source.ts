@@ -41,5 +41,7 @@ export const provenanceSchema = z.object({
   sources: z.array(sourceStatusSchema),
   /** True when the data did not come from the city itself. */
   sample: z.boolean(),
+  /** An extra was left out because its local copy is not there yet. */
+  provisional: z.boolean().optional(),
 });
 export type Provenance = z.infer<typeof provenanceSchema>;

@@ -19,8 +19,18 @@ type CachedRequest<T> = ApiRequest<T> & {
   slot?: object;
 };
 
-const hasFailedSource = ({sources}: Partial<Provenance>): boolean =>
-  sources?.some(({status}) => status !== 'ok') ?? false;
+const PROVISIONAL_TTL_SEC = 120;
+
+/** A partial answer is kept for offline use only. */
+function lifetimeOf(
+  {sources, provisional}: Partial<Provenance>,
+  ttlSec: number,
+): number {
+  if (sources?.some(({status}) => status !== 'ok')) {
+    return 0;
+  }
+  return provisional ? PROVISIONAL_TTL_SEC : ttlSec;
+}
 
 async function read<T extends object>(
   request: CachedRequest<T>,
@@ -34,8 +44,7 @@ async function read<T extends object>(
   }
   try {
     const {value} = await get(request);
-    // A partial answer is kept for offline use only.
-    const ttlSec = hasFailedSource(value) ? 0 : request.ttlSec;
+    const ttlSec = lifetimeOf(value, request.ttlSec);
     writeCache(key, value, ttlSec);
     return {value, expiresAt: Date.now() + ttlSec * 1000, offline: false};
   } catch (error) {

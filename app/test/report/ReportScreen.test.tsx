@@ -49,6 +49,13 @@ test('a partial section is asked for again', async () => {
   expect(screen.getByText('50')).toBeVisible();
 });
 
+test('a section that lacked an extra is soon asked for again', async () => {
+  await viewOnce(crimePart({count: 42}, {provisional: true}));
+  passHours(0.1);
+  await viewOnce(crimePart({count: 50}));
+  expect(screen.getByText('50')).toBeVisible();
+});
+
 test('with the server unreachable, an expired section shows under the offline banner', async () => {
   await viewOnce(crimePart({count: 42}));
   passHours(7);

@@ -1,11 +1,11 @@
 import type {VisitRecord, VisitResult} from '@city/contract';
 import {recordDate} from '../common/calendar.ts';
-import {streetName} from '../common/street-name.ts';
-import {squeeze} from '../common/text.ts';
+import {streetAddress} from '../common/street-address.ts';
 import {code, number, text, timestamp} from '../sources/column-types.ts';
 import {defineDataset, rowUrl, type Row} from '../sources/dataset.ts';
+import {byBinOrBbl} from '../sources/lot-columns.ts';
 import {atLatLon, pointOf} from '../sources/position.ts';
-import {columns, equals, type Condition} from '../sources/soql.ts';
+import {columns} from '../sources/soql.ts';
 
 const column = columns({
   job_id: code,
@@ -29,10 +29,7 @@ export const rodentVisits = defineDataset({
   columns: column,
   date: column.inspection_date,
   position: atLatLon(column.latitude, column.longitude),
-  building: {
-    bin: column.bin,
-    onLot: (bbl: string): Condition => equals(column.bbl, bbl),
-  },
+  building: byBinOrBbl(column),
 });
 
 /** The first match decides. Older rows are cut short: "Failed for Rat Act". */
@@ -61,9 +58,7 @@ export function visitRecord(row: Row<typeof rodentVisits>): VisitRecord {
     detail: result === 'unknown' ? row.result : occasion,
     result,
     date: recordDate(inspection_date),
-    address:
-      street_name &&
-      squeeze(`${row.house_number ?? ''} ${streetName(street_name)}`),
+    address: streetAddress(row.house_number, street_name),
     ...pointOf(rodentVisits.position, row),
     sourceUrl: job_id
       ? rowUrl(rodentVisits.id, column.job_id, job_id)

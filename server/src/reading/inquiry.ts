@@ -1,13 +1,7 @@
-import type {Day, Provenance, SourceInfo, SourceStatus} from '@city/contract';
+import type {Day, Provenance, SourceInfo} from '@city/contract';
 import {Logger} from '@nestjs/common';
-import {instantAt, today} from '../common/calendar.ts';
-import {compareText} from '../common/collections.ts';
-import {
-  isDataset,
-  type Dataset,
-  type Row,
-  type Span,
-} from '../sources/dataset.ts';
+import {today} from '../common/calendar.ts';
+import {type Dataset, type Row, type Span} from '../sources/dataset.ts';
 import {
   rowsRequest,
   spanRequest,
@@ -28,8 +22,9 @@ import type {Copy, CopyPlan} from '../storage/copy-plan.ts';
 import type {LocalCopies} from '../storage/local-copies.ts';
 import {copiedRows, type Lookup} from './copied-rows.ts';
 import {planOf} from './dataset-plans.ts';
-import {Ledger, type Entry} from './ledger.ts';
+import {Ledger} from './ledger.ts';
 import {SOURCE_DEADLINE_MS, type LiveReader} from './live-reader.ts';
+import {provenanceOf} from './provenance.ts';
 
 type Means = {
   live: LiveReader;
@@ -138,7 +133,7 @@ export class Inquiry {
     lookup: Lookup = {},
   ): Promise<Row<D>[] | undefined> {
     const query = asQuery(dataset, lookup);
-    return this.lookUpCopy(dataset, lookup) ?? this.rows(dataset, query);
+    return this.fromCopy(dataset, lookup) ?? this.rows(dataset, query);
   }
 
   /** For an extra that no request should wait for: nothing while its copy is not there. */
@@ -146,14 +141,15 @@ export class Inquiry {
     dataset: D,
     lookup: Lookup = {},
   ): Row<D>[] | undefined {
-    return (
-      dataset.copy &&
-      this.copied(
-        dataset,
-        planOf(dataset),
-        ({db}) => copiedRows(db, lookup) as Row<D>[],
-      )
-    );
+    return this.extra(this.fromCopy(dataset, lookup));
+  }
+
+  /** Marks the answer as provisional if something that only a local copy has is missing. */
+  extra<T>(value: T | undefined): T | undefined {
+    if (value === undefined) {
+      this.ledger.provisional = true;
+    }
+    return value;
   }
 
   /** Nothing while the copy is not there, which is not noted as a failure. */
@@ -191,45 +187,23 @@ export class Inquiry {
 
   /** Ends the request with 502 or 504 if every main source that was asked has failed. */
   provenance(mainSources: SourceInfo[]): Provenance {
-    const {entries} = this.ledger;
-    const isMain = ({source}: Entry): boolean =>
-      mainSources.some(({id}) => id === source.id);
-    const main = mainSources
-      .flatMap(({id}) => entries.filter(({source}) => source.id === id))
-      .map(entry => this.statusOf(entry, true));
-    const extra = entries
-      .filter(entry => !isMain(entry))
-      .map(entry => this.statusOf(entry, false))
-      .sort((a, b) => compareText(a.name, b.name));
-    const sources = [...main, ...extra];
-    if (main.length > 0 && main.every(({status}) => status === 'error')) {
-      throw this.ledger.unavailable();
-    }
-    const oldest = Math.min(
-      Date.now(),
-      ...entries.map(({fetchedAt}) => fetchedAt ?? Infinity),
-    );
-    return {sources, fetchedAt: instantAt(oldest), sample: this.means.sample};
+    return {
+      ...provenanceOf(this.ledger, this.copies, mainSources),
+      sample: this.means.sample,
+    };
   }
 
-  private statusOf(
-    {source, error, stale, fetchedAt, unreadRows, dataThrough}: Entry,
-    main: boolean,
-  ): SourceStatus {
-    const summary = isDataset(source)
-      ? this.copies.read(planOf(source), copy => copy.summary)?.value
-      : undefined;
-    const answered = stale ? 'stale' : 'ok';
-    return {
-      datasetId: source.id,
-      name: source.name,
-      url: source.url,
-      status: error ? 'error' : answered,
-      main,
-      fetchedAt: fetchedAt ? instantAt(fetchedAt) : undefined,
-      dataThrough: dataThrough ?? summary?.span.last,
-      updatedOn: summary?.updatedOn,
-      unreadRows: unreadRows || undefined,
-    };
+  private fromCopy<D extends Dataset>(
+    dataset: D,
+    lookup: Lookup,
+  ): Row<D>[] | undefined {
+    return (
+      dataset.copy &&
+      this.copied(
+        dataset,
+        planOf(dataset),
+        ({db}) => copiedRows(db, lookup) as Row<D>[],
+      )
+    );
   }
 }

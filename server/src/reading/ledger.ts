@@ -14,6 +14,7 @@ export type Entry = {
 
 /** How each source fared while one answer was put together. Its worst outcome stands. */
 export class Ledger {
+  provisional?: true;
   private readonly bySource = new Map<string, Entry>();
 
   get entries(): Entry[] {

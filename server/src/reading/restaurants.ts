@@ -5,7 +5,7 @@ import {number, timestamp} from '../sources/column-types.ts';
 import type {Placed, Row} from '../sources/dataset.ts';
 import {atLatLon} from '../sources/position.ts';
 import {ascending, columns} from '../sources/soql.ts';
-import type {Copy, CopyContext, CopyPlan} from '../storage/copy-plan.ts';
+import type {CopyPlan} from '../storage/copy-plan.ts';
 import {inBatches} from './batches.ts';
 import {copiedRows, rowWriter} from './copied-rows.ts';
 import {planOf} from './dataset-plans.ts';
@@ -30,14 +30,6 @@ export const foldedInspections: Placed = {
 
 const inspectionsPlan = planOf(restaurantInspections);
 
-function inspectionsCopy({open}: CopyContext): Copy {
-  const copy = open(inspectionsPlan);
-  if (!copy) {
-    throw new Error('the inspections are not loaded');
-  }
-  return copy;
-}
-
 /** Folded once, since reading Midtown's thousands of rows for each report is too slow. */
 export const restaurantsPlan: CopyPlan = {
   name: 'restaurants',
@@ -45,9 +37,9 @@ export const restaurantsPlan: CopyPlan = {
   layout: `${LAYOUT}-${inspectionsPlan.layout}`,
   checkEverySec: LIFETIME_SEC.section,
   needs: [inspectionsPlan],
-  version: async context => String(inspectionsCopy(context).version),
+  version: async context => String(context.need(inspectionsPlan).version),
   async build(db, context) {
-    const inspections = inspectionsCopy(context).db;
+    const inspections = context.need(inspectionsPlan).db;
     const write = rowWriter(db, foldedInspections);
     const waiting = inspections
       .prepare<[], string>(

@@ -12,7 +12,9 @@ export type Copy<Summary = unknown> = {
 
 export type CopyContext = {
   config: Config;
-  /** A plan's current copy: one that this plan needs, or its own previous one. */
+  /** The current copy of a plan that this one needs. Throws while there is none. */
+  need<Summary>(plan: CopyPlan<Summary>): Copy<Summary>;
+  /** A plan's current copy, such as this plan's own previous one. */
   open<Summary>(plan: CopyPlan<Summary>): Copy<Summary> | undefined;
   progress(done: number, total: number): void;
 };

@@ -57,6 +57,13 @@ export default async function refreshCopy(
   const opened: (Copy | undefined)[] = [];
   const context: CopyContext = {
     config: task.config,
+    need(other) {
+      const copy = context.open(other);
+      if (!copy) {
+        throw new Error(`it waits for ${other.name}`);
+      }
+      return copy;
+    },
     open(other) {
       const copy = openCopy(task.config, other);
       opened.push(copy);

@@ -111,6 +111,8 @@ test('a failed dataset is never a zero, and is asked again', async () => {
     'error',
   );
 
+  assert.equal(partial.provisional, true);
+
   failing.portal.faults[HISTORIC] = undefined;
   assert.equal((await failing.report('crime', edges)).summary.priorCount, 3);
 });

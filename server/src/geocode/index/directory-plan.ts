@@ -6,7 +6,7 @@ import {Downloader} from '../../sources/downloader.ts';
 import {pointOf} from '../../sources/position.ts';
 import {rowsRequest} from '../../sources/soda-requests.ts';
 import {oneOf} from '../../sources/soql.ts';
-import type {Copy, CopyContext, CopyPlan} from '../../storage/copy-plan.ts';
+import type {CopyPlan} from '../../storage/copy-plan.ts';
 import {readRange} from '../text/house-number.ts';
 import {
   BOOK_LAYOUT,
@@ -16,21 +16,13 @@ import {
 } from './book-writer.ts';
 import type {Book} from './book.ts';
 import {readDirectory} from './directory-file.ts';
-import {pointsPlan, type IndexSummary} from './points-plan.ts';
+import {pointsPlan} from './points-plan.ts';
 
 /** Keeps a request's address under 8 KB. */
 const BINS_A_REQUEST = 300;
 
 /** The directory has no coordinates: `door` is another address point of the same building. */
 type Gap = Omit<Listing, keyof Point> & {bin: string; door?: Point};
-
-function openPoints(context: CopyContext): Copy<IndexSummary> {
-  const points = context.open(pointsPlan);
-  if (!points) {
-    throw new Error('it waits for the address index');
-  }
-  return points;
-}
 
 async function findGaps(
   city: Downloader,
@@ -103,9 +95,9 @@ export const directoryPlan: CopyPlan<{rowCount: number}> = {
   checkEverySec: pointsPlan.checkEverySec,
   needs: [pointsPlan],
   // The portal does not date the file, so it is read again with each new index.
-  version: async context => String(openPoints(context).summary.builtAt),
+  version: async context => String(context.need(pointsPlan).summary.builtAt),
   async build(db, context) {
-    const {db: points, summary} = openPoints(context);
+    const {db: points, summary} = context.need(pointsPlan);
     const writer = bookWriter(db);
     if (summary.points === 0) {
       return {rowCount: 0};

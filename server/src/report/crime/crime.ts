@@ -42,7 +42,7 @@ export const crime: PartBuilder<'crime'> = {
       items,
       period,
       priorPeriod: prior && priorPeriod,
-      typical: yardstickFor(inquiry.copies, site, last),
+      typical: yardstickFor(inquiry, site, last),
       summary: {
         count: items.length,
         priorCount: prior?.length,

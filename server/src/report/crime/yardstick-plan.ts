@@ -34,17 +34,6 @@ const CRIME_PLANS = CRIME_DATASETS.map(planOf);
 type Complaint = Row<typeof crimeThisYear>;
 type Yardsticks = {lastDay?: Day; boroughs: CrimeYardstick[]};
 
-function opened<Summary>(
-  context: CopyContext,
-  plan: CopyPlan<Summary>,
-): Copy<Summary> {
-  const copy = context.open(plan);
-  if (!copy) {
-    throw new Error(`it waits for ${plan.name}`);
-  }
-  return copy;
-}
-
 /** Addresses at equal steps from south to north, so that every part has its share. */
 const evenSample = (addresses: Database, borough: Borough): Point[] =>
   addresses
@@ -79,8 +68,8 @@ function medianCount(sample: Complaint[][], period: Period): number {
 }
 
 async function measure(context: CopyContext): Promise<Yardsticks> {
-  const addresses = opened(context, pointsPlan).db;
-  const copies = CRIME_PLANS.map(plan => opened(context, plan));
+  const addresses = context.need(pointsPlan).db;
+  const copies = CRIME_PLANS.map(plan => context.need(plan));
   const published = copies.flatMap(({summary}) => stretchesOf(summary.span));
   const period = published[0] && windowEnding(published[0].to);
   if (!period || !isCovered(period, published)) {
@@ -121,8 +110,8 @@ export const yardstickPlan: CopyPlan<Yardsticks> = {
   needs: [pointsPlan, ...CRIME_PLANS],
   version: async context =>
     [
-      opened(context, pointsPlan).summary.builtAt,
-      ...CRIME_PLANS.map(plan => opened(context, plan).version),
+      context.need(pointsPlan).summary.builtAt,
+      ...CRIME_PLANS.map(plan => context.need(plan).version),
     ].join(),
   build: (_, context) => measure(context),
 };

@@ -9,6 +9,7 @@ import {boxAround} from '../../common/geometry.ts';
 import {boroughs} from '../../datasets/boroughs.source.ts';
 import {copiedRows} from '../../reading/copied-rows.ts';
 import {planOf} from '../../reading/dataset-plans.ts';
+import type {Inquiry} from '../../reading/inquiry.ts';
 import {covers} from '../../reading/nearby.ts';
 import {cell} from '../../sources/soql.ts';
 import type {LocalCopies} from '../../storage/local-copies.ts';
@@ -28,11 +29,14 @@ function boroughOf(copies: LocalCopies, site: Site): Borough | undefined {
 
 /** Read from what is already worked out, and only if that is for the same days. */
 export function yardstickFor(
-  copies: LocalCopies,
+  inquiry: Inquiry,
   site: Site,
   lastDay: Day,
 ): CrimeYardstick | undefined {
-  const known = copies.read(yardstickPlan, ({summary}) => summary)?.value;
+  const {copies} = inquiry;
+  const known = inquiry.extra(
+    copies.read(yardstickPlan, ({summary}) => summary)?.value,
+  );
   if (known?.lastDay !== lastDay) {
     return undefined;
   }

@@ -10,9 +10,9 @@ import {
   parkingMeters,
 } from '../../datasets/parking-meters.source.ts';
 import {parkingSigns} from '../../datasets/parking-signs.source.ts';
-import {planOf} from '../../reading/dataset-plans.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {rowsNear} from '../../reading/nearby.ts';
+import {isKnownEmpty} from '../../reading/publication.ts';
 import type {PartBuilder} from '../part-builder.ts';
 import {cleaningTimes, DAYS_AHEAD, weeksAhead} from './cleaning-times.ts';
 import {curbsNear} from './curb-signs.ts';
@@ -44,11 +44,6 @@ export const parking: PartBuilder<'parking'> = {
       metersNear(inquiry, site),
     ]);
     const dates = weeksAhead(inquiry.today);
-    const citywide = inquiry.copied(
-      parkingSigns,
-      planOf(parkingSigns),
-      ({summary}) => summary.rowCount,
-    );
     return {
       items: curbs.flatMap(({near, others}) => [...near, ...others]),
       summary: {count: curbs.flatMap(({near}) => near).length},
@@ -63,7 +58,7 @@ export const parking: PartBuilder<'parking'> = {
       cleaningsThrough: addDays(inquiry.today, DAYS_AHEAD),
       suspensionsThrough: SUSPENSIONS_THROUGH,
       suspensionsUrl: cleaningSuspensions.url,
-      published: citywide !== 0,
+      published: !isKnownEmpty(inquiry, parkingSigns),
     };
   },
 };

@@ -1,5 +1,5 @@
 import {boardOf, DISTRICT_MAPS, districtsAt} from '../../reading/districts.ts';
-import {isPublished} from '../../reading/published.ts';
+import {isPublished} from '../../reading/publication.ts';
 import type {PartBuilder} from '../part-builder.ts';
 import {boroughPresident, citywideOffices} from './city-offices.ts';
 import {houseSeat, senateSeats} from './congress.ts';

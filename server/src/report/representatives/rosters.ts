@@ -46,7 +46,9 @@ export function sittingMembers(
       (summary.congress ?? congressOn(dayOf(instantAt(checkedAt)))) ===
         congressOn(inquiry.today),
   )?.value;
-  return current
-    ? inquiry.copied(source, plan, ({summary}) => summary.members)
-    : undefined;
+  return inquiry.extra(
+    current
+      ? inquiry.copied(source, plan, ({summary}) => summary.members)
+      : undefined,
+  );
 }

@@ -15,7 +15,7 @@ import {
 } from '../../datasets/schools.source.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {rowsNear} from '../../reading/nearby.ts';
-import {isPublished} from '../../reading/published.ts';
+import {isPublished} from '../../reading/publication.ts';
 import {pointOf} from '../../sources/position.ts';
 import type {PartBuilder} from '../part-builder.ts';
 import {ZONE_MAPS, zonesAt} from './zones.ts';

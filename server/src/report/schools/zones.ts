@@ -13,7 +13,7 @@ import {
 } from '../../datasets/school-zones.source.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {covers} from '../../reading/nearby.ts';
-import {isPublished} from '../../reading/published.ts';
+import {isPublished} from '../../reading/publication.ts';
 import type {Row} from '../../sources/dataset.ts';
 
 export const ZONE_MAPS = {
