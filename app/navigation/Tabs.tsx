@@ -29,7 +29,12 @@ export const Tabs = createBottomTabNavigator({
     tabBarActiveTintColor: colors.title,
     tabBarInactiveTintColor: colors.secondary,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: {fontFamily: fonts.semiBold, fontWeight: 'normal'},
+    tabBarIconStyle: {height: 24},
+    tabBarLabelStyle: {
+      fontFamily: fonts.semiBold,
+      fontWeight: 'normal',
+      lineHeight: 14,
+    },
   },
   screens: {
     Home: {screen: HomeScreen, options: icons('home-outline', 'home')},

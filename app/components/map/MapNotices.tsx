@@ -47,7 +47,7 @@ export function MapNotices({layers, cut, outsideCity}: Props): ReactElement {
         <Banner
           tone="caution"
           icon={!online || offline.length > 0 ? 'cloud-off-outline' : undefined}
-          text={problems.join('\n')}
+          text={problems.join('. ')}
           action={online ? {label: 'Retry', onPress: retry} : undefined}
         />
       )}

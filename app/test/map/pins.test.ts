@@ -3,8 +3,9 @@ import {addressOfRecord} from '../../components/map/addressOfRecord';
 import {layerState} from '../../components/map/model/layerState';
 import {drawPin} from '../../components/map/model/marks';
 import {entriesAt, sharePins, spacedOut} from '../../components/map/model/pins';
+import {recordRow} from '../../components/map/model/recordRow';
 import {serve} from '../support/fakeServer';
-import {ADDRESS, source} from '../support/fixtures';
+import {ADDRESS, READER, source} from '../support/fixtures';
 import {layer, requests} from './steps';
 
 test('500 pins are shared evenly, and a small layer keeps all of its own', () => {
@@ -42,6 +43,16 @@ test('a stack shows a grade only if all its restaurants have it', () => {
     return drawPin(sharePins([{key: 'restaurants', records}]).pins[0]).letter;
   };
   expect([letter(['A', 'A']), letter(['A', 'C'])]).toEqual(['A', undefined]);
+});
+
+test('a sign on the map is not said to have no position', () => {
+  const [sign] = requests(1, {
+    kind: 'parking',
+    street: 'Marlow Street',
+    rules: [],
+  });
+  const labels = recordRow(sign, READER).details.map(({label}) => label);
+  expect(labels).toEqual(['Curb', 'Meaning']);
 });
 
 const failed = {

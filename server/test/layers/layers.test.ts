@@ -14,6 +14,7 @@ import {BROOM, signRow} from '../../../stand-in/tables/parking-signs.table.ts';
 import {permitRows} from '../../../stand-in/tables/permits.table.ts';
 import {inspectionRow} from '../../../stand-in/tables/restaurants.table.ts';
 import {visitRow} from '../../../stand-in/tables/rodents.table.ts';
+import {schoolRow} from '../../../stand-in/tables/schools.table.ts';
 import {requestRow} from '../../../stand-in/tables/service-requests.table.ts';
 import {startApi} from '../support/api.ts';
 import {until} from '../support/until.ts';
@@ -91,6 +92,18 @@ async function layer(key, box, window, server = api) {
   return layerSchema.parse(body);
 }
 
+/** A server whose first load of a dataset never ends, so that it has to ask live. */
+async function withoutCopy(id, ownRows) {
+  const server = await startApi({
+    rows: {[id]: ownRows},
+    faults: {[id]: {hang: true}},
+    ready: false,
+  });
+  await until(() => server.portal.requests.some(asked => asked.id === id));
+  server.portal.faults[id] = undefined;
+  return server;
+}
+
 test('crime and crashes each end at their own newest record', async () => {
   const {items, scopes} = await layer('incidents', around(home), '7d');
   assert.deepEqual(
@@ -142,14 +155,7 @@ test('crime does not crowd out crashes', async () => {
 });
 
 test('a cut list of restaurants has the right grades, copied or live', async () => {
-  const id = '43nn-pn8j';
-  const uncopied = await startApi({
-    rows: {[id]: rows[id]},
-    faults: {[id]: {hang: true}},
-    ready: false,
-  });
-  await until(() => uncopied.portal.requests.some(asked => asked.id === id));
-  uncopied.portal.faults[id] = undefined;
+  const uncopied = await withoutCopy('43nn-pn8j', rows['43nn-pn8j']);
   for (const server of [api, uncopied]) {
     const {items, cut} = await layer('restaurants', CITY_BOX, '24h', server);
     const graded = items.filter(({grade}) => grade === 'B');
@@ -160,6 +166,22 @@ test('a cut list of restaurants has the right grades, copied or live', async () 
       ({url}) => url.searchParams.get('$group') === 'camis',
     ),
   );
+});
+
+test('schools are found live without casting their "NULL" coordinates', async () => {
+  const id = 'wg9x-4ke6';
+  const server = await withoutCopy(id, [
+    schoolRow('17K001', home),
+    schoolRow('17K002', {...home, lon: -74.02}),
+    schoolRow('17K003', {lat: 'NULL', lon: 'NULL'}),
+  ]);
+  const {items} = await layer('schools', around(home), '7d', server);
+  assert.deepEqual(
+    items.map(({dbn}) => dbn),
+    ['17K001'],
+  );
+  const {url} = server.portal.requests.findLast(asked => asked.id === id);
+  assert.doesNotMatch(url.searchParams.get('$where'), /::number/);
 });
 
 test('a permit’s status counts its terms outside the window', async () => {

@@ -36,8 +36,11 @@ export function entryMark({layer, record}: Entry): Mark {
       return {...mark, hollow: record.status === 'closed'};
     case 'restaurants': {
       const card = windowCard(record);
-      const letter = card.length === 1 ? card : undefined;
-      return {...mark, letter, color: tones[CARDS[card].tone].text};
+      const color = tones[CARDS[card].tone].text;
+      if (card === 'closed') {
+        return {color, icon: 'food-off'};
+      }
+      return card.length === 1 ? {...mark, color, letter: card} : mark;
     }
     default:
       return mark;
