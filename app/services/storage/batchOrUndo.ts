@@ -17,3 +17,8 @@ export async function batchOrUndo(
     throw error;
   }
 }
+
+export const updateOrUndo = <Row extends Model>(
+  row: Row,
+  change: (row: Row) => void,
+): Promise<void> => batchOrUndo([row], () => [row.prepareUpdate(change)]);

@@ -2,6 +2,7 @@ import {siteKey, type Address} from '@city/contract';
 import {Q} from '@nozbe/watermelondb';
 import {z} from 'zod';
 import {allowance, allows} from '../billing/gates';
+import {updateOrUndo} from './batchOrUndo';
 import {database} from './database';
 import {PlaceModel} from './models/PlaceModel';
 import {snapshotsOf} from './snapshots';
@@ -78,6 +79,7 @@ export const savePlace = (
   isPro = false,
 ): Promise<void> =>
   database.write(async () => {
+    const name = labelSchema.parse(label);
     const fill = (place: PlaceModel): void => {
       const {borough, lat, lon, bbl, bin} = address;
       Object.assign(place, {
@@ -87,7 +89,7 @@ export const savePlace = (
         bbl,
         bin,
         address: address.label,
-        label: labelSchema.parse(label),
+        label: name,
       });
     };
     const saved = (await newestFirst.fetch()).map(asSavedPlace);
@@ -96,7 +98,7 @@ export const savePlace = (
       throw new PlaceLimitError(placeLimitMessage(isPro));
     }
     await (known
-      ? (await places.find(known.id)).update(fill)
+      ? updateOrUndo(await places.find(known.id), fill)
       : places.create(fill));
   });
 

@@ -1,6 +1,7 @@
 import {Q, type Query} from '@nozbe/watermelondb';
 import {isSameDay} from 'date-fns/isSameDay';
 import {useMemo} from 'react';
+import {updateOrUndo} from './batchOrUndo';
 import {database} from './database';
 import {PlaceModel} from './models/PlaceModel';
 import {SnapshotModel} from './models/SnapshotModel';
@@ -52,6 +53,6 @@ export const keepSnapshot = (
           .map(row => row.prepareDestroyPermanently()),
       );
     } else if (content.incomplete <= sameDay.incomplete) {
-      await sameDay.update(fill);
+      await updateOrUndo(sameDay, fill);
     }
   });

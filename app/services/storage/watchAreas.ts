@@ -2,7 +2,7 @@ import {watchSchema, type Watch} from '@city/contract';
 import {Q, type Model} from '@nozbe/watermelondb';
 import {notifier} from '../push/notifier';
 import {alertsOfAreas} from './alerts';
-import {batchOrUndo} from './batchOrUndo';
+import {batchOrUndo, updateOrUndo} from './batchOrUndo';
 import {database} from './database';
 import {WatchAreaModel} from './models/WatchAreaModel';
 import {useRows} from './useRows';
@@ -50,7 +50,9 @@ export const changeWatchArea = (
   id: string,
   changes: Partial<WatchAreaModel>,
 ): Promise<void> =>
-  withWatchArea(id, area => area.update(() => Object.assign(area, changes)));
+  withWatchArea(id, area =>
+    updateOrUndo(area, () => Object.assign(area, changes)),
+  );
 
 export const addWatchArea = (placeId: string, watch: Watch): Promise<void> =>
   database.write(async () => {

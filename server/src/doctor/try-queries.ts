@@ -1,11 +1,22 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import type {ApiError, Provenance} from '@city/contract';
+import type {ApiError, AreaActivity, Provenance} from '@city/contract';
 import type {Config} from '../common/config.ts';
 import {createServer} from '../create-server.ts';
 import type {Finding} from './examine-source.ts';
 import {SAMPLE_REQUESTS} from './sample-requests.ts';
+
+const failuresIn = ({
+  message,
+  sources = [],
+  feeds = [],
+}: Partial<ApiError & Provenance & AreaActivity>): string[] =>
+  message
+    ? [message]
+    : [...sources, ...feeds]
+        .filter(({status}) => status === 'error' || status === 'failed')
+        .map(({name}) => `${name} failed`);
 
 /** Sends each sample through a server with no copies and no cache, so that every query reaches the city. */
 export async function tryQueries(config: Config): Promise<Finding[]> {
@@ -22,15 +33,7 @@ export async function tryQueries(config: Config): Promise<Finding[]> {
     for (const round of SAMPLE_REQUESTS) {
       const tried = round.map(async (url): Promise<Finding> => {
         const reply = await app.inject(url);
-        const {message = '', sources = []} =
-          reply.json<Partial<ApiError & Provenance>>();
-        const failed = sources
-          .filter(({status}) => status === 'error')
-          .map(({datasetId}) => `${datasetId} failed`);
-        return {
-          subject: url,
-          differences: reply.statusCode === 200 ? failed : [message],
-        };
+        return {subject: url, differences: failuresIn(reply.json())};
       });
       findings.push(...(await Promise.all(tried)));
     }

@@ -1,0 +1,24 @@
+-- A database as the first release wrote it. Never edit this file.
+PRAGMA user_version = 1;
+create table "local_storage" ("key" varchar(16) primary key not null, "value" text not null);
+create index "local_storage_key_index" on "local_storage" ("key");
+create table "places" ("id" primary key, "_changed", "_status", "label", "address", "borough", "lat", "lon", "bbl", "bin", "created_at");
+create index if not exists "places__status" on "places" ("_status");
+create table "watch_areas" ("id" primary key, "_changed", "_status", "place_id", "radius_m", "categories", "enabled", "baselines", "asked_at", "last_checked_at", "problem", "created_at");
+create index if not exists "watch_areas_place_id" on "watch_areas" ("place_id");
+create index if not exists "watch_areas__status" on "watch_areas" ("_status");
+create table "alerts" ("id" primary key, "_changed", "_status", "watch_area_id", "category", "title", "record_id", "records", "grouped", "sample", "received_at", "is_read", "announced");
+create index if not exists "alerts_watch_area_id" on "alerts" ("watch_area_id");
+create index if not exists "alerts__status" on "alerts" ("_status");
+create table "snapshots" ("id" primary key, "_changed", "_status", "place_id", "taken_at", "incomplete", "payload");
+create index if not exists "snapshots_place_id" on "snapshots" ("place_id");
+create index if not exists "snapshots__status" on "snapshots" ("_status");
+create table "cache_entries" ("id" primary key, "_changed", "_status", "key", "payload", "fetched_at", "ttl_sec");
+create index if not exists "cache_entries_key" on "cache_entries" ("key");
+create index if not exists "cache_entries_fetched_at" on "cache_entries" ("fetched_at");
+create index if not exists "cache_entries__status" on "cache_entries" ("_status");
+insert into "places" ("id", "_status", "_changed", "label", "address", "borough", "lat", "lon", "bbl", "bin", "created_at") values ('RMMHLUK8qctm5fed', 'created', '', 'Home', '407 Marlow Street, Brooklyn, NY 11216', 'BK', 40.6746, -73.9498, '3012410002', '3012412', 1799283628167);
+insert into "places" ("id", "_status", "_changed", "label", "address", "borough", "lat", "lon", "bbl", "bin", "created_at") values ('bmx0ZUaZ4AjzwzB2', 'created', '', 'Mom’s 🏡', '41-07 Larkspur Lane, Queens, NY 11375', 'QN', 40.718, -73.8441, NULL, NULL, 1799290828214);
+insert into "watch_areas" ("id", "_status", "_changed", "place_id", "radius_m", "categories", "enabled", "baselines", "asked_at", "last_checked_at", "problem", "created_at") values ('qk4nf9SbmD9uZY61', 'created', 'baselines,asked_at,last_checked_at', 'RMMHLUK8qctm5fed', 150, '["violations"]', 1, '{"housingViolations":{"radiusM":150,"from":"2026-12-15","seen":{"old":"2027-01-05","new":"2027-01-05"}}}', 1799290828193, 1799290828193, '', 1799283628172);
+insert into "alerts" ("id", "_status", "_changed", "watch_area_id", "category", "title", "record_id", "records", "grouped", "sample", "received_at", "is_read", "announced") values ('uri7S307RF10UcuT', 'created', 'announced', 'qk4nf9SbmD9uZY61', 'violations', 'Fault new', 'new', '[{"id":"new","title":"Fault new","source":"Housing code violations","date":"2027-01-05T00:00:00-05:00","address":"409 Marlow Street","distanceM":40}]', 0, 0, 1799290828193, 0, 1);
+insert into "snapshots" ("id", "_status", "_changed", "place_id", "taken_at", "incomplete", "payload") values ('ZiCATsy0e7zTfgg8', 'created', '', 'RMMHLUK8qctm5fed', 1799290828212, 1, '{"crime":{"failure":"The answer took too long."}}');
