@@ -8,6 +8,7 @@ import {
   spanRequest,
   type SourceRequest,
 } from '../sources/soda-requests.ts';
+import {isNull, not} from '../sources/soql.ts';
 
 export type Finding = {subject: string; differences: string[]; remark?: string};
 
@@ -50,7 +51,12 @@ async function examineDataset(
   const request = spanRequest(dataset, today());
   const [span, {rows}] = await Promise.all([
     request && city.get(request),
-    city.get(rowsRequest(dataset, dataset.columns, {limit: SAMPLE_ROWS})),
+    city.get(
+      rowsRequest(dataset, dataset.columns, {
+        where: dataset.date && not(isNull(dataset.date)),
+        limit: SAMPLE_ROWS,
+      }),
+    ),
   ]);
   return {
     differences,
