@@ -10,7 +10,7 @@ import {EmptyState} from '../ui/EmptyState';
 import {Toaster} from '../ui/Toaster';
 import {Routes} from './Routes';
 import {SampleBanner} from './SampleBanner';
-import {useNotificationTaps} from './useNotificationTaps';
+import {useOutsideNavigation} from './useOutsideNavigation';
 
 const afterCrash = ({resetErrorBoundary}: FallbackProps): ReactElement => (
   <EmptyState
@@ -22,7 +22,7 @@ const afterCrash = ({resetErrorBoundary}: FallbackProps): ReactElement => (
 );
 
 export function Shell(): ReactElement {
-  const taps = useNotificationTaps();
+  const container = useOutsideNavigation();
   useAlertChecks();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.column}>
@@ -30,7 +30,7 @@ export function Shell(): ReactElement {
       <SampleBanner />
       <ErrorBoundary fallbackRender={afterCrash}>
         <Routes
-          {...taps}
+          {...container}
           theme={navigationTheme}
           documentTitle={{enabled: false}}
         />

@@ -29,11 +29,16 @@ export const Tabs = createBottomTabNavigator({
     tabBarActiveTintColor: colors.title,
     tabBarInactiveTintColor: colors.secondary,
     tabBarLabelPosition: 'below-icon',
+    // The bar's height is fixed, so larger labels would be cut off.
+    tabBarAllowFontScaling: false,
     tabBarIconStyle: {height: 24},
     tabBarLabelStyle: {
       fontFamily: fonts.semiBold,
       fontWeight: 'normal',
       lineHeight: 14,
+      // On a narrow phone, "Government" needs the tab's padding too.
+      marginHorizontal: -5,
+      maxWidth: 96,
     },
   },
   screens: {

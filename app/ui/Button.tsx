@@ -38,7 +38,7 @@ export function Button({
   return (
     <Touchable
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
       style={[layout.row, styles.button, {backgroundColor: ground}]}>
       {busy ? (

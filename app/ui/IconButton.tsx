@@ -22,7 +22,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>

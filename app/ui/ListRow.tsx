@@ -24,7 +24,7 @@ export function ListRow({
 }: Props): ReactElement {
   return (
     <View style={[layout.row, styles.row]}>
-      <Touchable onPress={() => onPress()} style={[layout.row, styles.main]}>
+      <Touchable onPress={onPress} style={[layout.row, styles.main]}>
         {icon && <Icon name={icon} color={colors.accentText} />}
         <View style={layout.fill}>
           <AppText variant="lead">{title}</AppText>

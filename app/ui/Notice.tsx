@@ -37,7 +37,7 @@ export function Notice({
         {text}
       </AppText>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={layout.row}>
+        <Touchable onPress={action.onPress} style={layout.row}>
           <AppText variant="strong" color={color} style={styles.action}>
             {action.label}
           </AppText>

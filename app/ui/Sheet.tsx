@@ -1,26 +1,45 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../styles/layout';
 import {colors, COLUMN_WIDTH, radius, space} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useDeliberatePress} from './useDeliberatePress';
 
 type Props = {
   title: string;
   onClose(): void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** While it holds typed text, a tap outside only puts the keyboard away. */
+  typedIn?: boolean;
   children: ReactNode;
 };
 
 /** The app's one bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({title, onClose, footer, children}: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  typedIn,
+  children,
+}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   // A modal would cover a screen opened from it, such as the Paywall.
   const focused = useIsFocused();
+  const tapOutside = useDeliberatePress(() =>
+    typedIn ? Keyboard.dismiss() : onClose(),
+  );
   return (
     <Modal
       visible={focused}
@@ -34,7 +53,8 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          testID="outside-sheet"
+          onPress={tapOutside}
           style={styles.outside}
         />
         <View style={[styles.sheet, {paddingBottom: bottom}]}>

@@ -7,14 +7,20 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_TARGET} from '../styles/tokens';
+import {useDeliberatePress} from './useDeliberatePress';
 
-type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+};
 
-export function Touchable({style, ...rest}: Props): ReactElement {
+export function Touchable({style, onPress, ...rest}: Props): ReactElement {
+  const press = useDeliberatePress(onPress, rest['aria-label']);
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={press}
       style={({pressed}) => [
         styles.target,
         style,

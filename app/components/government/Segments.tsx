@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   segments: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.xs,
     paddingTop: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,

@@ -26,7 +26,10 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       }>
-      <ScrollView contentContainerStyle={styles.page}>
+      {/* Otherwise it would take the first tap on the rename sheet's Save, to close the keyboard. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}>
         <View style={layout.stack}>
           <Touchable
             onPress={() => navigation.navigate('Search')}

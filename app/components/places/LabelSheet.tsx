@@ -39,7 +39,7 @@ export function LabelSheet({
   const invalid = labelSchema.safeParse(label).error?.issues[0]?.message;
   const problem = invalid ?? (save.error && explain(save.error));
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} typedIn={label !== initialLabel}>
       <AppText>{address.label}</AppText>
       <AppText variant="label">Name</AppText>
       <TextField

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
@@ -11,8 +12,15 @@ import {SearchOutcome} from './SearchOutcome';
 import {useSearch} from './useSearch';
 
 export function SearchScreen(): ReactElement {
+  const navigation = useNavigation();
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
+  const [first, second] = search.status === 'found' ? search.addresses : [];
+  const openOnlyMatch = (): void => {
+    if (first && !second) {
+      navigation.navigate('Report', {address: first});
+    }
+  };
   return (
     <Screen title="Search">
       <View style={layout.gutters}>
@@ -26,6 +34,7 @@ export function SearchScreen(): ReactElement {
           editable={search.status !== 'offline'}
           value={typed}
           onChangeText={setTyped}
+          onSubmitEditing={openOnlyMatch}
         />
       </View>
       <KeyboardAwareScrollView

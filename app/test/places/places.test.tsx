@@ -95,3 +95,38 @@ test('a place is deleted only after a confirmation', async () => {
   await screen.findByText('Search an address to save your block');
   expect(await savedCount()).toBe(0);
 });
+
+test('a typed name survives a tap outside the sheet, and one tap on Save keeps it', async () => {
+  await savePlace(ADDRESS, 'Maybe');
+  await launchApp();
+  await press('Edit');
+  await press('Rename Maybe');
+  await type('Name', 'Ours');
+  fireEvent.press(screen.getByTestId('outside-sheet', {hidden: true}));
+  // With the keyboard open, a scroll view at any height above the sheet takes the tap unless told not to.
+  for (let view = screen.getByText('Save'); view; view = view.parent) {
+    if (view.type === 'RCTScrollView') {
+      expect(view.props.keyboardShouldPersistTaps).toBe('handled');
+    }
+  }
+  await press('Save');
+  expect(await screen.findByText('Ours')).toBeVisible();
+});
+
+test('a double tap on a delete button does not confirm the deletion', async () => {
+  const tap = (name, timestamp) =>
+    fireEvent.press(screen.getByRole('button', {name}), {
+      nativeEvent: {timestamp, pageX: 300, pageY: 480},
+    });
+  await savePlace(ADDRESS, 'Maybe');
+  await launchApp();
+  await press('Edit');
+  tap('Delete Maybe', 1000);
+  tap('Delete', 1150);
+  await press('Cancel');
+  expect(await database.read(savedCount)).toBe(1);
+
+  tap('Delete Maybe', 3000);
+  tap('Delete', 4000);
+  await screen.findByText('Search an address to save your block');
+});
