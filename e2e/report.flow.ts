@@ -44,7 +44,7 @@ test('acceptance 7: offline, a viewed report shows with the banner and its time'
   await openApp(page, city);
   await openReport(page);
   await page.getByTestId('report-partial').waitFor();
-  const crime = await section(page, 'crime').innerText();
+  const crime = await section(page, 'crime', 'ok').innerText();
   await button(page, 'Save this place').click();
   await button(page, 'Save').click();
   await button(page, 'Back').click();

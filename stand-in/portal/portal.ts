@@ -13,7 +13,7 @@ export type Fault = {
 
 export type PortalOptions = {
   /** Rows to serve in place of the generated ones, by dataset id. */
-  rows?: Record<string, PortalRow[]>;
+  rows?: Record<string, Iterable<PortalRow>>;
   /** Leaves every dataset that is not in `rows` empty. */
   empty?: boolean;
   /** By dataset or publication id; `*` stands for all the others. */

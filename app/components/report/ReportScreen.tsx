@@ -1,9 +1,10 @@
-import {SECTION_KINDS, type Address} from '@city/contract';
+import {SECTION_KINDS, siteKey, type Address} from '@city/contract';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useLayoutEffect, type ReactElement} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {placeActivated} from '../../redux/activePlace';
 import {useAppDispatch} from '../../redux/store';
+import {loadReport} from '../../services/api/report';
 import {layout} from '../../styles/layout';
 import {colors} from '../../styles/tokens';
 import {Screen} from '../../ui/Screen';
@@ -23,6 +24,10 @@ export function ReportScreen({route}: Props): ReactElement {
   const {refreshing, refresh} = useReportRefresh(address);
   const {scroller, cards, current, jumpTo, measure, follow} =
     useSectionScroll();
+  // This runs before the sections ask for themselves, in the order of the page.
+  useLayoutEffect(() => {
+    loadReport(address);
+  }, [address]);
   useEffect(() => {
     dispatch(placeActivated(address));
   }, [address, dispatch]);
@@ -56,7 +61,11 @@ export function ReportScreen({route}: Props): ReactElement {
               ref={card => {
                 cards[kind] = card;
               }}>
-              <SectionCard kind={kind} address={address} />
+              <SectionCard
+                key={siteKey(address)}
+                kind={kind}
+                address={address}
+              />
             </View>
           ))}
         </View>

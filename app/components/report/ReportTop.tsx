@@ -18,7 +18,7 @@ type Props = {
 
 function Top({address, onRefresh, onChoose}: Props): ReactElement {
   return (
-    <View>
+    <View testID="first-screen">
       <View style={styles.header}>
         <View style={layout.stack}>
           <ReportNotices address={address} />

@@ -12,7 +12,7 @@ type Props = {kind: SectionKind; address: Address};
 
 function LiveSection({kind, address}: Props): ReactElement {
   const navigation = useNavigation();
-  const section = useSection(kind, address);
+  const section = useSection(kind, address, {unhurried: true});
   const retry = {label: 'Retry', onPress: section.retry};
   return (
     <SectionFrame

@@ -1,6 +1,6 @@
 import type {SectionKind, Site} from '@city/contract';
 import {useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {isOfflineFailure} from '../../services/api/client';
 import {partQuery} from '../../services/api/report';
 import {presentSection, type SectionView} from './model/presentSection';
@@ -16,9 +16,11 @@ export type SectionState =
       refreshFailed: boolean;
     };
 
+/** An `unhurried` section is drawn after the rest of the screen, and gives way to taps. */
 export function useSection(
   kind: SectionKind,
   site: Site,
+  {unhurried = false}: {unhurried?: boolean} = {},
 ): SectionState & {retry(): void} {
   const reader = useReader();
   const {
@@ -27,7 +29,11 @@ export function useSection(
     isFetching,
     refetch: retry,
   } = useQuery(partQuery(kind, site));
-  const part = data?.value;
+  const deferred = useDeferredValue(
+    unhurried && data ? data.value : null,
+    null,
+  );
+  const part = unhurried ? deferred : data?.value;
   const view = useMemo(
     () => part && presentSection(kind, part, reader),
     [kind, part, reader],
@@ -41,7 +47,7 @@ export function useSection(
       retry,
     };
   }
-  if (error && !isFetching) {
+  if (error && !isFetching && !data) {
     return {
       status: isOfflineFailure(error) ? 'offline' : 'error',
       message: error.message,

@@ -1,7 +1,9 @@
 import {
+  COPIED_SECTIONS,
   PAGE_SIZE,
   PART_SCHEMAS,
   partLifetimeSec,
+  SECTION_KINDS,
   type PartKind,
   type ReportPart,
   type Site,
@@ -20,6 +22,21 @@ export const partQuery = <K extends PartKind>(
     schema: PART_SCHEMAS[kind],
     ttlSec: partLifetimeSec(kind),
   });
+
+/** Only five or six requests to one host are sent at once, so the quick ones must not queue behind the slow. */
+const ASKING_ORDER = [
+  ...new Set<PartKind>([...COPIED_SECTIONS, ...SECTION_KINDS, 'overview']),
+];
+
+export const loadReport = (
+  site: Site,
+  freshness: {staleTime?: 0} = {},
+): Promise<unknown> =>
+  Promise.all(
+    ASKING_ORDER.map(kind =>
+      queryClient.prefetchQuery({...partQuery(kind, site), ...freshness}),
+    ),
+  );
 
 async function joinPages<K extends PartKind>(
   kind: K,

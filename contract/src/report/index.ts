@@ -40,6 +40,15 @@ export const SECTION_KINDS = [
 ] as const;
 export type SectionKind = (typeof SECTION_KINDS)[number];
 
+/** These answer from the server's local copies. The other parts wait for the city. */
+export const COPIED_SECTIONS: SectionKind[] = [
+  'crime',
+  'parking',
+  'restaurants',
+  'schools',
+  'representatives',
+];
+
 /** The overview, which fills the report's header, loads as a section does. */
 export const PART_KINDS = ['overview', ...SECTION_KINDS] as const;
 export type PartKind = (typeof PART_KINDS)[number];

@@ -8,6 +8,7 @@ import {
   type ParkingSign,
 } from '@city/contract';
 import {digest} from '../common/digest.ts';
+import {remembered} from '../common/remembered.ts';
 import {streetName} from '../common/street-name.ts';
 import {squeeze} from '../common/text.ts';
 import {number, text, timestamp} from '../sources/column-types.ts';
@@ -50,6 +51,9 @@ export const parkingSigns = defineDataset({
 export type SignRow = Row<typeof parkingSigns>;
 export type CurbPlace = Omit<Curb, 'cleanings' | 'suspended'>;
 
+const nameOf = remembered(streetName);
+const readingOf = remembered(readSign);
+
 const shortDigest = (...parts: unknown[]): string =>
   digest(JSON.stringify(parts)).slice(0, 16);
 
@@ -69,20 +73,20 @@ function roadway(suffix: string): string {
 export function curbOf(row: SignRow): CurbPlace {
   const suffix = roadway(squeeze(row.on_street_suffix ?? ''));
   const street =
-    streetName(row.on_street ?? 'Unnamed street') + (suffix && ` (${suffix})`);
+    nameOf(row.on_street ?? 'Unnamed street') + (suffix && ` (${suffix})`);
   const side = compass(row.side_of_street);
   // The two sides of a block often name its corners in opposite orders.
   const between =
     row.from_street &&
     row.to_street &&
-    [row.from_street, row.to_street].map(streetName).sort().join(' and ');
+    [row.from_street, row.to_street].map(nameOf).sort().join(' and ');
   return {id: shortDigest(street, side, between), street, side, between};
 }
 
 export function signRecord(row: SignRow): ParkingSign {
   const {order_number: order, sign_description: signText = ''} = row;
   const {id: curbId, ...curb} = curbOf(row);
-  const {arrow, ...reading} = readSign(signText);
+  const {arrow, ...reading} = readingOf(signText);
   return {
     // The city gives a sign no id, so it is known by its place and its words.
     id: `parking-${shortDigest(curbId, row.distance_from_intersection, row.sign_x_coord, row.sign_y_coord, signText, row.arrow_direction)}`,

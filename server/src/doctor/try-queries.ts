@@ -19,7 +19,10 @@ const failuresIn = ({
         .map(({name}) => `${name} failed`);
 
 /** Sends each sample through a server with no copies and no cache, so that every query reaches the city. */
-export async function tryQueries(config: Config): Promise<Finding[]> {
+export async function tryQueries(
+  config: Config,
+  rounds: string[][] = SAMPLE_REQUESTS,
+): Promise<Finding[]> {
   const dataDir = await mkdtemp(join(tmpdir(), 'city-doctor-'));
   const app = await createServer({
     ...config,
@@ -30,7 +33,7 @@ export async function tryQueries(config: Config): Promise<Finding[]> {
   try {
     await app.init();
     const findings: Finding[] = [];
-    for (const round of SAMPLE_REQUESTS) {
+    for (const round of rounds) {
       const tried = round.map(async (url): Promise<Finding> => {
         const reply = await app.inject(url);
         return {subject: url, differences: failuresIn(reply.json())};

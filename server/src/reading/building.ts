@@ -11,6 +11,7 @@ import {footprints} from '../datasets/footprints.source.ts';
 import type {Dataset, Row} from '../sources/dataset.ts';
 import {and, cell, oneOf, or, type Condition} from '../sources/soql.ts';
 import type {Inquiry} from './inquiry.ts';
+import {footprintsOn} from './lots-plan.ts';
 import {rowsNear} from './nearby.ts';
 
 /** The records asked for next still need most of the deadline. */
@@ -33,12 +34,7 @@ async function wholeLot(
   inquiry: Inquiry,
   bbl: string,
 ): Promise<Building | undefined> {
-  const {bin, base_bbl, mappluto_bbl} = footprints.columns;
-  const rows = await inquiry.select(
-    footprints,
-    {bin, base_bbl, mappluto_bbl},
-    {where: footprints.building.onLot(bbl)},
-  );
+  const rows = await footprintsOn(inquiry, bbl);
   const lots = rows?.flatMap(row =>
     [row.base_bbl, row.mappluto_bbl].map(lot => bblSchema.safeParse(lot).data),
   );

@@ -6,6 +6,7 @@ import {ReplyCache} from '../storage/reply-cache.ts';
 import {DATASET_PLANS} from './dataset-plans.ts';
 import {Inquiry} from './inquiry.ts';
 import {LiveReader} from './live-reader.ts';
+import {lotsPlan} from './lots-plan.ts';
 
 /** A feature's way to the city's data. */
 @Injectable()
@@ -18,7 +19,7 @@ export class CityData {
     cache: ReplyCache,
   ) {
     this.live = new LiveReader(new CityClient(config), cache);
-    DATASET_PLANS.forEach(plan => copies.keep(plan));
+    [...DATASET_PLANS, lotsPlan].forEach(plan => copies.keep(plan));
   }
 
   /** Starts the clock for one answer, which may use cached replies of up to this age. */

@@ -3,6 +3,7 @@ import type {Database} from 'better-sqlite3';
 import {boxOf} from '../common/geometry.ts';
 import type {Dataset} from '../sources/dataset.ts';
 import {cell} from '../sources/soql.ts';
+import {prepared} from '../storage/statements.ts';
 
 /** The questions that a local copy and the portal can both answer. */
 export type Lookup = {
@@ -23,35 +24,48 @@ const IN_BOX =
 /** With this many rows in a box, meeting the first few in order is quicker than sorting them all. */
 const CROWD = 35_000;
 
-/** Creates a copy's tables and returns the function that adds a page of rows. */
+/** In strips about 200 m high, so that the rows around an address share a few pages of the file. */
+const NEIGHBOURS_TOGETHER = 'round(south * 500), west, rowid';
+const UNPLACED = {south: null, north: null, west: null, east: null};
+
+type RowWriter = {add(rows: object[]): void; finish(): void};
+
+/** Gathers a copy's rows page by page. `finish` makes its tables of them. */
 export function rowWriter(
   db: Database,
   {key, date, position}: Dataset,
-): (rows: object[]) => void {
-  db.exec(`CREATE TABLE rows (id INTEGER PRIMARY KEY, key TEXT, day TEXT, json TEXT NOT NULL);
-           CREATE INDEX rows_by_key ON rows (key) WHERE key IS NOT NULL;
-           CREATE INDEX rows_in_order ON rows (${NEWEST_FIRST});
-           CREATE VIRTUAL TABLE boxes USING rtree (id, south, north, west, east);`);
+): RowWriter {
+  db.exec(
+    'CREATE TEMP TABLE arrived (key TEXT, day, json, south, north, west, east)',
+  );
   const addRow = db.prepare(
-    'INSERT INTO rows (key, day, json) VALUES (?, ?, ?)',
+    'INSERT INTO arrived VALUES (?, ?, ?, @south, @north, @west, @east)',
   );
-  const addBox = db.prepare(
-    'INSERT INTO boxes VALUES (?, @south, @north, @west, @east)',
-  );
-  return db.transaction((rows: object[]) => {
-    for (const row of rows) {
-      const time = date && cell(row, date);
-      const added = addRow.run(
-        key && cell(row, key),
-        time && dayOf(time),
-        JSON.stringify(row),
-      );
-      const shape = position?.shapeOf(row);
-      if (shape) {
-        addBox.run(added.lastInsertRowid, boxOf(shape));
+  return {
+    add: db.transaction((rows: object[]) => {
+      for (const row of rows) {
+        const time = date && cell(row, date);
+        const shape = position?.shapeOf(row);
+        addRow.run(
+          key && cell(row, key),
+          time && dayOf(time),
+          JSON.stringify(row),
+          shape ? boxOf(shape) : UNPLACED,
+        );
       }
-    }
-  });
+    }),
+    finish: db.transaction(() => {
+      db.exec(`
+        CREATE TABLE rows (id INTEGER PRIMARY KEY, key TEXT, day TEXT, json TEXT NOT NULL);
+        INSERT INTO rows (key, day, json) SELECT key, day, json FROM arrived ORDER BY ${NEIGHBOURS_TOGETHER};
+        CREATE INDEX rows_by_key ON rows (key) WHERE key IS NOT NULL;
+        CREATE INDEX rows_in_order ON rows (${NEWEST_FIRST});
+        CREATE VIRTUAL TABLE boxes USING rtree (id, south, north, west, east);
+        INSERT INTO boxes SELECT * FROM (
+          SELECT row_number() OVER (ORDER BY ${NEIGHBOURS_TOGETHER}), south, north, west, east FROM arrived)
+        WHERE south IS NOT NULL;`);
+    }),
+  };
 }
 
 /** `CROSS JOIN` makes SQLite start from the table on its left. */
@@ -82,13 +96,13 @@ export function copiedRows(
     keys && 'AND key IN (SELECT value FROM json_each(@keys))',
     limit && `ORDER BY ${NEWEST_FIRST} LIMIT @limit`,
   ];
-  const ids = db
-    .prepare<object, number>(sql.filter(Boolean).join(' '))
+  const ids = prepared<object, number>(db, sql.filter(Boolean).join(' '))
     .pluck()
     .all({...box, ...period, keys: JSON.stringify(keys), limit});
-  const jsonOf = db
-    .prepare<number, string>('SELECT json FROM rows WHERE id = ?')
-    .pluck();
+  const jsonOf = prepared<[number], string>(
+    db,
+    'SELECT json FROM rows WHERE id = ?',
+  ).pluck();
   const kept = parsedRows.get(db) ?? new Map<number, object>();
   parsedRows.set(db, kept);
   return ids.map(id => {

@@ -33,12 +33,12 @@ async function build(
   if (!copy) {
     return {span, updatedOn, rowCount: 0};
   }
-  const write = rowWriter(db, dataset);
+  const writer = rowWriter(db, dataset);
   const rowCount = await city.everyRow(dataset, {
     select: columns,
     where: date && copy.since && atLeast(date, copy.since(span, today())),
     onPage(rows, done, total) {
-      write(rows);
+      writer.add(rows);
       context.progress(done, total);
     },
   });
@@ -55,13 +55,17 @@ async function build(
       checkedAt: previous.checkedAt,
     });
   }
+  writer.finish();
   return {span, updatedOn, rowCount};
 }
 
+export const versionOf =
+  ({id}: Dataset): CopyPlan['version'] =>
+  async ({config}: CopyContext) =>
+    String((await new Downloader(config).updatedAt(id)) ?? Date.now());
+
 function createPlan(dataset: Dataset): CopyPlan<DatasetSummary> {
   const {id, copy, date, key, columns, only} = dataset;
-  const version = async ({config}: CopyContext): Promise<string> =>
-    String((await new Downloader(config).updatedAt(id)) ?? Date.now());
   return {
     name: id,
     module: import.meta.url,
@@ -76,7 +80,7 @@ function createPlan(dataset: Dataset): CopyPlan<DatasetSummary> {
     ),
     checkEverySec:
       copy?.checkEverySec ?? (date ? LIFETIME_SEC.layer : LIFETIME_SEC.section),
-    version: copy && version,
+    version: copy && versionOf(dataset),
     build: (db, context) => build(dataset, db, context),
   };
 }

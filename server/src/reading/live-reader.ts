@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {REQUEST_TIMEOUT_MS} from '@city/contract';
 import type {CityClient} from '../sources/city-client.ts';
 import {SharedWork} from '../sources/shared-work.ts';
@@ -49,9 +50,11 @@ export class LiveReader {
       return fresh;
     }
     try {
-      const body = await this.requests.join(url, waitMs, signal =>
-        this.client.text(url, signal),
-      );
+      const body = await this.requests.join(url, waitMs, async signal => {
+        // Sections that need only the local copies are answered first.
+        await nextTurn();
+        return this.client.text(url, signal);
+      });
       const reading = {
         value: request.parse(body),
         fetchedAt: Date.now(),

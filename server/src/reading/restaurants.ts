@@ -40,7 +40,7 @@ export const restaurantsPlan: CopyPlan = {
   version: async context => String(context.need(inspectionsPlan).version),
   async build(db, context) {
     const inspections = context.need(inspectionsPlan).db;
-    const write = rowWriter(db, foldedInspections);
+    const writer = rowWriter(db, foldedInspections);
     const waiting = inspections
       .prepare<[], string>(
         'SELECT DISTINCT key FROM rows WHERE key IS NOT NULL',
@@ -49,7 +49,7 @@ export const restaurantsPlan: CopyPlan = {
       .all();
     while (waiting.length > 0) {
       const keys = waiting.splice(0, RESTAURANTS_AT_ONCE);
-      write(
+      writer.add(
         restaurantRecords(
           copiedRows(inspections, {keys}) as Row<
             typeof restaurantInspections
@@ -57,6 +57,7 @@ export const restaurantsPlan: CopyPlan = {
         ),
       );
     }
+    writer.finish();
     return {};
   },
 };

@@ -7,9 +7,12 @@ import {
   type ReportPart,
   type ReportQuery,
 } from '@city/contract';
-import {Controller, Get, Param, Query} from '@nestjs/common';
+import {negotiate} from '@fastify/accept-negotiator';
+import {Controller, Get, Param, Query, Res} from '@nestjs/common';
 import {ApiDefaultResponse, ApiOkResponse} from '@nestjs/swagger';
+import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
+import {unpack, type PackedPage} from './packed-page.ts';
 import {ReportService} from './report.service.ts';
 
 const kindSchema = z.enum(
@@ -24,10 +27,19 @@ export class ReportController {
   @Get(':section')
   @ApiOkResponse({standardSchema: z.union(Object.values(PART_SCHEMAS))})
   @ApiDefaultResponse({standardSchema: apiErrorSchema})
-  section(
+  async section(
     @Param('section', {schema: kindSchema}) kind: PartKind,
     @Query({schema: reportQuerySchema}) query: ReportQuery,
-  ): Promise<ReportPart> {
-    return this.reports.page(kind, query);
+    @Res({passthrough: true}) reply: FastifyReply,
+  ): Promise<PackedPage | ReportPart> {
+    const page = await this.reports.page(kind, query);
+    reply
+      .type('application/json; charset=utf-8')
+      .header('Vary', 'Accept-Encoding');
+    if (!negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip'])) {
+      return unpack(page);
+    }
+    reply.header('Content-Encoding', 'gzip');
+    return page;
   }
 }

@@ -26,6 +26,8 @@ export function openCopy<Summary>(
   let db: Database | undefined;
   try {
     db = new Sqlite(file, {readonly: true});
+    // A copy never changes, so its read lock is taken once, not for each query.
+    db.pragma('locking_mode = EXCLUSIVE');
     const json = db.prepare('SELECT json FROM copy_label').pluck().get();
     const {layout, version, summary} = JSON.parse(
       json as string,

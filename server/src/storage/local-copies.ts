@@ -39,6 +39,10 @@ export class LocalCopies implements OnApplicationShutdown {
     return this.firstLoads.size === 0;
   }
 
+  async whenReady(): Promise<void> {
+    await Promise.all(this.firstLoads.values());
+  }
+
   keep(plan: CopyPlan): void {
     const {name, module, needs = []} = plan;
     if (this.kept.has(name) || !this.config.keepsCopies) {

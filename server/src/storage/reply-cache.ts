@@ -4,6 +4,7 @@ import {Logger, type OnApplicationShutdown} from '@nestjs/common';
 import type {Database} from 'better-sqlite3';
 import {digest} from '../common/digest.ts';
 import {isDamage, openDatabase, removeDatabase} from './database.ts';
+import {prepared} from './statements.ts';
 
 const MIGRATIONS = [
   `CREATE TABLE replies (
@@ -33,11 +34,10 @@ export class ReplyCache implements OnApplicationShutdown {
 
   get(url: string): Reply | undefined {
     const row = this.attempt(db =>
-      db
-        .prepare<[string, number], Reply & {checksum: number}>(
-          'SELECT body, fetchedAt, checksum FROM replies WHERE key = ? AND fetchedAt > ?',
-        )
-        .get(digest(url), Date.now() - KEEP_MS),
+      prepared<[string, number], Reply & {checksum: number}>(
+        db,
+        'SELECT body, fetchedAt, checksum FROM replies WHERE key = ? AND fetchedAt > ?',
+      ).get(digest(url), Date.now() - KEEP_MS),
     );
     return row && row.checksum === crc32(row.body)
       ? {body: row.body, fetchedAt: row.fetchedAt}
@@ -47,13 +47,10 @@ export class ReplyCache implements OnApplicationShutdown {
   set(url: string, {body, fetchedAt}: Reply): void {
     const bytes = Buffer.byteLength(body);
     this.attempt(db => {
-      db.prepare('REPLACE INTO replies VALUES (?, ?, ?, ?, ?)').run(
-        digest(url),
-        fetchedAt,
-        bytes,
-        crc32(body),
-        body,
-      );
+      prepared<unknown[]>(
+        db,
+        'REPLACE INTO replies VALUES (?, ?, ?, ?, ?)',
+      ).run(digest(url), fetchedAt, bytes, crc32(body), body);
       this.bytesSinceTrim += bytes;
       if (this.bytesSinceTrim > this.maxBytes / 10) {
         this.trim(db);

@@ -10,6 +10,22 @@ const api = await startApi({
 });
 const {lat, lon} = TROUBLED;
 
+test('a report is the same whether or not the client takes gzip', async () => {
+  await api.ready();
+  const ask = async accepted => {
+    const reply = await fetch(
+      `${api.url}/report/schools?lat=${lat}&lon=${lon}`,
+      {headers: {'Accept-Encoding': accepted}},
+    );
+    assert.match(reply.headers.get('content-type'), /^application\/json/);
+    return [reply.headers.get('content-encoding'), await reply.json()];
+  };
+  const [encoding, part] = await ask('br, gzip');
+  assert.deepEqual([encoding, part.total], ['gzip', 0]);
+  assert.deepEqual(await ask('identity'), [null, part]);
+  assert.deepEqual(await ask('gzip;q=0'), [null, part]);
+});
+
 test('a bad request is refused with its cause', async () => {
   const refusals = [
     ['/report/crime', {lon}, 400, /lat is required/],

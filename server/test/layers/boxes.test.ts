@@ -25,14 +25,15 @@ test('a rounded box holds its view, and rounds to itself', () => {
 
 test('a cut keeps the newest rows and scatters them, however crowded the box', () => {
   const db = new Database(':memory:');
-  const write = rowWriter(db, collisions);
-  write(
+  const writer = rowWriter(db, collisions);
+  writer.add(
     Array.from({length: 40_000}, (_, index) => ({
       crash_date: `2026-05-0${1 + (index % 3)}T00:00:00`,
       latitude: 40.5 + index / 100_000,
       longitude: -74,
     })),
   );
+  writer.finish();
   const period = {from: '2026-05-01', to: '2026-05-02'};
   for (const north of [40.55, 40.88]) {
     const box = {...CITY_BOX, north};

@@ -83,12 +83,19 @@ test('results are told apart in the old wording and the new, and an unknown one 
 });
 
 test('a history that could not be checked is absent, not empty', async () => {
-  const lot = {...TROUBLED, bin: undefined};
+  const point = {...TROUBLED, bin: undefined, bbl: undefined};
   api.portal.faults[FOOTPRINTS] = {status: 500};
-  const partial = await api.report('rodents', lot);
+  const partial = await api.report('rodents', point);
   assert.deepEqual([partial.building, partial.summary.count], [undefined, 3]);
 
   api.portal.faults[FOOTPRINTS] = undefined;
-  const {building} = await api.report('rodents', lot);
+  const {building} = await api.report('rodents', point);
+  assert.equal(building.match, 'distance');
+});
+
+test('a lot’s buildings are known without asking the city first', async () => {
+  const before = api.portal.requests.length;
+  const {building} = await api.report('rodents', {...TROUBLED, bin: undefined});
   assert.deepEqual([building.match, building.count], ['lot', 3]);
+  assert.ok(api.portal.requests.slice(before).every(({id}) => id === RODENTS));
 });
