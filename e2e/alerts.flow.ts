@@ -1,16 +1,12 @@
 import {TROUBLED} from '../stand-in/city/buildings.ts';
 import {daysAgo} from '../stand-in/city/days.ts';
 import {housingViolationRow} from '../stand-in/tables/housing-violations.table.ts';
-import {
-  awaitNextCheck,
-  notifications,
-  openTab,
-  watchMyBlock,
-} from './support/alerts.ts';
+import {awaitNextCheck, notifications, watchMyBlock} from './support/alerts.ts';
 import {expect, test} from './support/fixtures.ts';
 import {storedText} from './support/places.ts';
 import {expireTrial} from './support/pro.ts';
 import {button, seriousAccessFaults} from './support/steps.ts';
+import {openTab} from './support/tabs.ts';
 
 async function receiveViolation(page, launchOwn) {
   const city = await launchOwn();

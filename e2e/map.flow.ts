@@ -19,6 +19,7 @@ import {
   openReport,
   seriousAccessFaults,
 } from './support/steps.ts';
+import {openTab} from './support/tabs.ts';
 
 test('acceptance 5: a free user’s fourth layer opens the Paywall and stays off', async ({
   page,
@@ -78,7 +79,7 @@ test('"Show on map" goes to the building, and its pin leads back to its report',
   await openMap(page);
   await showLayers(page, ['Building violations']);
   await page.getByRole('radio', {name: '30 d'}).click();
-  await page.getByRole('tab', {name: /Home/}).click();
+  await openTab(page, 'Home');
   await openReport(page);
   const asked = page.waitForResponse(/\/layers\//);
   await button(page, 'Show on map').click();

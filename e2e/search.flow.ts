@@ -42,12 +42,16 @@ for (const [kind, text, message] of [
   });
 }
 
-test('a search that failed says so, and Retry finds the address', async ({
+test('an unreachable server is explained, and Retry finds the address', async ({
   page,
 }) => {
   await page.route('**/geocode?*', route => route.abort(), {times: 1});
   await search(page, '407 Marlow Street');
-  await expect(page.getByText(/The search failed/)).toBeVisible();
+  await expect(
+    page.getByText(
+      /^Our server could not be reached.*Nothing is wrong with what you typed/,
+    ),
+  ).toBeVisible();
   await button(page, 'Retry').click();
   await expect(page.getByTestId('suggestions')).toContainText(
     '407 Marlow Street',

@@ -1,6 +1,7 @@
 import {notifyManager, useQuery} from '@tanstack/react-query';
 import {useSyncExternalStore, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {SAMPLE_MARK} from '../common/wording';
 import type {Answer} from '../services/api/cachedQuery';
 import {healthQuery} from '../services/api/health';
 import {queryClient} from '../services/api/queryClient';
@@ -20,7 +21,7 @@ export function SampleBanner(): ReactElement | null {
   useQuery(healthQuery);
   return useSyncExternalStore(subscribe, holdsSampleData) ? (
     <AppText variant="label" color={colors.surface} style={styles.banner}>
-      Sample data · not the city’s live records
+      {SAMPLE_MARK}
     </AppText>
   ) : null;
 }

@@ -81,7 +81,7 @@ export async function checkArea(area: WatchArea): Promise<void> {
     await changeWatchArea(
       area.id,
       failure?.kind === 'offline'
-        ? {problem: 'Could not be checked while offline.'}
+        ? {problem: `Could not be checked. ${failure.message}.`}
         : {
             problem: `Could not be checked. ${failure?.message ?? 'Check that your device has free space.'}`,
             askedAt: now,

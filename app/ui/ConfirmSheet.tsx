@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {TRY_AGAIN} from '../common/wording';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Notice} from './Notice';
@@ -27,9 +28,7 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText>{consequence}</AppText>
-      {confirm.isError && (
-        <Notice tone="danger" text="That did not work. Please try again." />
-      )}
+      {confirm.isError && <Notice tone="danger" text={TRY_AGAIN} />}
       <Button
         look="danger"
         label={confirmLabel}

@@ -1,8 +1,7 @@
 import {savePlace} from './places.ts';
 import {startTrial} from './pro.ts';
 import {button, openApp} from './steps.ts';
-
-export const openTab = (page, name) => page.getByRole('tab', {name}).click();
+import {openTab} from './tabs.ts';
 
 /** A headless browser has no tray, so its notifications are collected in `window.tray`. */
 const collectNotifications = (page, answer) =>

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {button} from './steps.ts';
+import {openTab} from './tabs.ts';
 
 /** How many records the pins on screen stand for, stacked ones included. */
 export const pinnedRecords = (page: Page) =>
@@ -22,7 +23,7 @@ export const openLayers = (page: Page) => button(page, /^Layers/).click();
 
 /** From any tab. */
 export async function openMap(page: Page) {
-  await page.getByRole('tab', {name: /Map/}).click();
+  await openTab(page, 'Map');
   await mapLoaded(page);
 }
 

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {dotted} from '../../common/lists';
+import {TRY_AGAIN} from '../../common/wording';
 import {CATEGORIES} from '../../notifications/categories';
 import {checkAlerts} from '../../notifications/checkAlerts';
 import {useAllowed} from '../../redux/pro';
@@ -25,9 +26,7 @@ export function WatchAreaCard({area}: Props): ReactElement {
   const reader = useReader();
   const on = area.enabled && allowed;
   const turn = (enabled: boolean): Promise<void> =>
-    switchWatchArea(id, enabled).then(checkAlerts, () =>
-      showToast('That did not work. Please try again.'),
-    );
+    switchWatchArea(id, enabled).then(checkAlerts, () => showToast(TRY_AGAIN));
   return (
     <View testID="watch-area" style={styles.card}>
       <View style={layout.row}>

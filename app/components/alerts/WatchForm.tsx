@@ -14,10 +14,10 @@ import {DAILY_ALERTS} from '../../notifications/raiseAlerts';
 import {useAppSelector} from '../../redux/store';
 import type {SavedPlace} from '../../services/storage/places';
 import {layout} from '../../styles/layout';
-import {tones} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {Chip} from '../../ui/Chip';
+import {FormError} from '../../ui/FormError';
 import {PlaceName} from '../places/PlaceName';
 
 const RADII_M = [100, 150, 250, 500, 1000];
@@ -82,23 +82,24 @@ export function WatchForm({
           ))}
         </View>
       </View>
-      {(invalid || save.isError) && (
-        <AppText role="alert" color={tones.danger.text}>
-          {invalid?.message ??
-            'The area could not be saved. Check that your device has free space.'}
-        </AppText>
-      )}
-      <AppText variant="caption">
-        Checked at most once an hour. After {DAILY_ALERTS} alerts in a day, the
-        rest come as one summary. The police publish crime figures once a
-        quarter.
-      </AppText>
+      <FormError
+        text={
+          invalid?.message ??
+          (save.isError &&
+            'The area could not be saved. Check that your device has free space.')
+        }
+      />
       <Button
         label="Save"
         disabled={Boolean(invalid)}
         busy={save.isPending}
         onPress={save.mutate}
       />
+      <AppText variant="caption">
+        Checked at most once an hour. After {DAILY_ALERTS} alerts in a day, the
+        rest come as one summary. The police publish crime figures once a
+        quarter.
+      </AppText>
     </>
   );
 }

@@ -12,7 +12,7 @@ import {showToast} from '../../ui/Toaster';
 
 function explain(error: Error): string {
   if (isOfflineFailure(error)) {
-    return '“Near me” needs a connection. Your saved places still open.';
+    return `${error.message}. Your saved places still open.`;
   }
   return error.message === OUTSIDE_CITY_MESSAGE
     ? `You seem to be outside the city. ${OUTSIDE_CITY_MESSAGE}.`

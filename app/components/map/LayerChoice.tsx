@@ -1,10 +1,10 @@
 import type {LayerKey} from '@city/contract';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Checkbox} from 'react-native-paper';
 import {layout} from '../../styles/layout';
 import {space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {CheckMark} from '../../ui/CheckMark';
 import {Notice} from '../../ui/Notice';
 import {Touchable} from '../../ui/Touchable';
 import {MarkDisc} from './MarkDisc';
@@ -43,12 +43,7 @@ export function LayerChoice({
             {[about, ...(state?.scopes ?? [])].join('\n')}
           </AppText>
         </View>
-        <View aria-hidden style={styles.box}>
-          <Checkbox.Android
-            role="img"
-            status={checked ? 'checked' : 'unchecked'}
-          />
-        </View>
+        <CheckMark checked={checked} />
       </Touchable>
       {state && state.problems.length > 0 && (
         <Notice
@@ -63,6 +58,4 @@ export function LayerChoice({
 
 const styles = StyleSheet.create({
   choice: {paddingVertical: space.xs},
-  // The whole row is the control.
-  box: {pointerEvents: 'none'},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatInstant} from '../../common/dates';
 import {compact, listed} from '../../common/lists';
+import {noAnswer, offlineSince} from '../../common/wording';
 import {useOnline} from '../../services/useOnline';
 import {colors, radius, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -26,9 +26,9 @@ export function MapNotices({layers, cut, outsideCity}: Props): ReactElement {
     (online ? offline : layers).map(({asOf}) => asOf),
   ).sort();
   const problems = compact([
-    oldest && `Offline — showing data from ${formatInstant(oldest)}`,
+    oldest && offlineSince(oldest),
     naming(
-      'Not available offline',
+      noAnswer(online),
       offline.filter(({asOf}) => !asOf),
     ),
     naming('Could not be checked', having('failed')),

@@ -3,6 +3,7 @@ import {useQueries, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {Answer} from '../../services/api/cachedQuery';
 import {layerQuery} from '../../services/api/layers';
+import {useOnline} from '../../services/useOnline';
 import {
   layerState,
   type LayerResult,
@@ -26,6 +27,7 @@ const combine = (
 /** Each layer that is on, loaded by itself. There are none for a view outside the city. */
 export function useLayers(view: Box | undefined): LiveLayer[] {
   const {enabled, timeWindow} = useLayerChoices();
+  const online = useOnline();
   const box = useMemo(() => view && roundedBox(view), [view]);
   const queries = useMemo(
     () => (box ? enabled.map(key => layerQuery(key, box, timeWindow)) : []),
@@ -38,11 +40,11 @@ export function useLayers(view: Box | undefined): LiveLayer[] {
         const result = results[index];
         return result && view && box
           ? {
-              ...layerState(key, result, {view, box, timeWindow}),
+              ...layerState(key, result, {view, box, timeWindow, online}),
               retry: result.retry,
             }
           : [];
       }),
-    [enabled, results, view, box, timeWindow],
+    [enabled, results, view, box, timeWindow, online],
   );
 }

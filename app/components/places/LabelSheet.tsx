@@ -7,9 +7,9 @@ import {
   PlaceLimitError,
   savePlace,
 } from '../../services/storage/places';
-import {tones} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
+import {FormError} from '../../ui/FormError';
 import {Sheet} from '../../ui/Sheet';
 import {TextField} from '../../ui/TextField';
 
@@ -50,11 +50,7 @@ export function LabelSheet({
         returnKeyType="done"
         onSubmitEditing={() => !invalid && save.mutate()}
       />
-      {problem ? (
-        <AppText role="alert" color={tones.danger.text}>
-          {problem}
-        </AppText>
-      ) : null}
+      <FormError text={problem} />
       <Button
         label="Save"
         disabled={Boolean(invalid)}

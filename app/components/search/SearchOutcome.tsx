@@ -63,7 +63,7 @@ export function SearchOutcome({search}: Props): ReactElement | null {
       return (
         <Notice
           tone="caution"
-          text={`The search failed. ${search.message}`}
+          text={search.message}
           action={{label: 'Retry', onPress: search.retry}}
         />
       );

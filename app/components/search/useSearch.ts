@@ -41,8 +41,8 @@ export function useSearch(typed: string): SearchState {
     return {
       status: 'failed',
       message: isOfflineFailure(error)
-        ? 'The server could not be reached.'
-        : error.message,
+        ? `${error.message}, so search is down for now. Nothing is wrong with what you typed, and saved places still open.`
+        : `The search failed. ${error.message}`,
       retry: refetch,
     };
   }

@@ -2,12 +2,14 @@ import {apiErrorSchema, REQUEST_TIMEOUT_MS} from '@city/contract';
 import {onlineManager} from '@tanstack/react-query';
 import axios, {CanceledError, isAxiosError, type AxiosInstance} from 'axios';
 import axiosRetry from 'axios-retry';
+import {AppState} from 'react-native';
 import type {z} from 'zod';
+import {noAnswer} from '../../common/wording';
 import {SERVER_IS_SAFE, SERVER_URL} from '../../config/serverUrl';
 import {requestTicket} from './abandonRequests';
 
 /** `offline` also stands for a server that cannot be reached. */
-export type FailureKind = 'offline' | 'timeout' | 'refused' | 'unreadable';
+type FailureKind = 'offline' | 'timeout' | 'refused' | 'unreadable';
 
 /** Its message is fit to show. */
 export class RequestFailure extends Error {
@@ -36,13 +38,15 @@ export const http: AxiosInstance = axios.create({
 });
 
 // A connection that breaks, as when one of several servers dies, gets one more try.
+// Not in the background: the retry waits on a timer, which Android holds until the app is opened.
 axiosRetry(http, {
   retries: 1,
-  retryCondition: ({code}) => code === 'ERR_NETWORK',
+  retryCondition: ({code}) =>
+    code === 'ERR_NETWORK' && AppState.currentState !== 'background',
 });
 
 const offline = (): RequestFailure =>
-  new RequestFailure('offline', 'Not available offline');
+  new RequestFailure('offline', noAnswer(onlineManager.isOnline()));
 
 function explain(error: unknown): RequestFailure {
   if (!isAxiosError(error)) {

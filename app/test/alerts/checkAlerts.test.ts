@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import '../../../index';
 import {stateReplaced, store} from '../../redux/store';
@@ -39,6 +39,19 @@ test('the headless task checks with no screens and an empty store', async () => 
   await headlessTask({taskId: 'wake', timeout: false});
   expect(inTray()).toEqual(NEW);
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('wake');
+});
+
+test('a check in the background ends without timers, which Android holds there', async () => {
+  await watchHome();
+  AppState.currentState = 'background';
+  const timers = jest.spyOn(global, 'setTimeout').mockReturnValue(0);
+  serve({});
+  await checkAfter(1);
+  serveFeeds(feed(['old', 'new']));
+  await checkAfter(1);
+  timers.mockRestore();
+  AppState.currentState = 'active';
+  expect(inTray()).toEqual(NEW);
 });
 
 test('the server is asked once an hour, from where each feed left off', async () => {

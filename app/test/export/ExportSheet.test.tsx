@@ -115,7 +115,9 @@ test('offline, it exports what the device has, and says how old and how cut', as
   expect(text).toContain(
     'The 500 newest of 1,200. The rest could not be loaded.',
   );
-  expect(text).toContain('Could not be checked Not available offline');
+  expect(text).toContain(
+    'Could not be checked Our server could not be reached',
+  );
 });
 
 test('Share sends the block summary in one tap, and no failure reads as zero', async () => {

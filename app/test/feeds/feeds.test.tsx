@@ -1,4 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {WebView} from 'react-native-webview';
 import {writePreference} from '../../services/storage/preferences';
 import {refusal, serve} from '../support/fakeServer';
 import {ADDRESS, FETCHED_AT, source} from '../support/fixtures';
@@ -54,6 +56,18 @@ test('a story and a hearing open in the in-app browser', async () => {
   await screen.findByText('City Council · Jan 5, 2027');
   await press(/Bus lanes/, 'link');
   expect(openedPage()).toBe('https://council.nyc.gov/press/story');
+});
+
+test('Android’s Back button retraces a page’s links before it leaves the page', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const backIsTaken = () => listen.mock.lastCall[1]();
+  await openTab('News', {'/news': reply([story('Bus lanes')])});
+  await press(/Bus lanes/, 'link');
+  const page = screen.UNSAFE_getByType(WebView);
+  expect(backIsTaken()).toBe(false);
+  fireEvent(page, 'navigationStateChange', {canGoBack: true});
+  expect(backIsTaken()).toBe(true);
+  expect(page.instance.goBack).toHaveBeenCalledTimes(1);
 });
 
 test('pulling brings new stories, and a failed pull keeps them', async () => {

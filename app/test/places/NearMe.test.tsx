@@ -50,7 +50,7 @@ test.each([
     () => locateWithin(2000),
     /Turn on precise location/,
   ],
-  ['with no server', () => serve({}), /needs a connection/],
+  ['with no server', () => serve({}), /Our server could not be reached/],
 ])('%s, it says why and stays', async (_, arrange, message) => {
   arrange();
   await launchApp();

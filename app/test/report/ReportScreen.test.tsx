@@ -66,7 +66,7 @@ test('with the server unreachable, an expired section shows under the offline ba
   ).toBeVisible();
   expect(
     within(screen.getByTestId('section-rodents-offline')).getByText(
-      'Not available offline',
+      'Our server could not be reached',
     ),
   ).toBeVisible();
   expect(crimeRequests(requests)).not.toEqual([]);

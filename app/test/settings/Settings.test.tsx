@@ -98,7 +98,7 @@ test('data sources that fail to load can be asked for again', async () => {
   await launchApp();
   await press('Settings');
   await press('About data sources');
-  await screen.findByText('Not available offline');
+  await screen.findByText('Our server could not be reached');
   serve({
     '/sources': [
       {

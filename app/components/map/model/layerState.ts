@@ -11,6 +11,7 @@ import {
 import {formatDay, formatInstant} from '../../../common/dates';
 import {compact} from '../../../common/lists';
 import {formatNumber} from '../../../common/numbers';
+import {noAnswer} from '../../../common/wording';
 import type {Answer} from '../../../services/api/cachedQuery';
 import {isOfflineFailure} from '../../../services/api/client';
 import {describeGaps, missingSources} from '../../report/model/sourceLines';
@@ -38,7 +39,7 @@ export type LayerResult = {
   loading: boolean;
 };
 
-type Question = {view: Box; box: Box; timeWindow: TimeWindow};
+type Question = {view: Box; box: Box; timeWindow: TimeWindow; online: boolean};
 
 function scopeLine(
   {name, published, period, endsAt}: LayerScope,
@@ -76,7 +77,7 @@ const covers = (outer: Box, {south, west, north, east}: Box): boolean =>
 export function layerState(
   key: LayerKey,
   {answer, error, loading}: LayerResult,
-  {view, box, timeWindow}: Question,
+  {view, box, timeWindow, online}: Question,
 ): LayerState {
   const layer = answer?.value;
   const known = {
@@ -104,7 +105,7 @@ export function layerState(
       : {
           ...known,
           status: 'offline',
-          headline: 'Not available offline',
+          headline: noAnswer(online),
           cut: false,
           scopes: [],
           asOf: undefined,
