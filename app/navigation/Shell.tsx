@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useAlertChecks} from '../notifications/useAlertChecks';
+import {layout} from '../styles/layout';
 import {navigationTheme} from '../styles/themes';
 import {colors, COLUMN_WIDTH} from '../styles/tokens';
 import {Button} from '../ui/Button';
@@ -25,17 +26,19 @@ export function Shell(): ReactElement {
   const container = useOutsideNavigation();
   useAlertChecks();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.column}>
+    <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
       <StatusBar barStyle="dark-content" />
-      <SampleBanner />
-      <ErrorBoundary fallbackRender={afterCrash}>
-        <Routes
-          {...container}
-          theme={navigationTheme}
-          documentTitle={{enabled: false}}
-        />
-      </ErrorBoundary>
-      <Toaster />
+      <View style={styles.column}>
+        <SampleBanner />
+        <ErrorBoundary fallbackRender={afterCrash}>
+          <Routes
+            {...container}
+            theme={navigationTheme}
+            documentTitle={{enabled: false}}
+          />
+        </ErrorBoundary>
+        <Toaster />
+      </View>
     </SafeAreaView>
   );
 }
