@@ -22,7 +22,7 @@ export function ReportScreen({route}: Props): ReactElement {
   const {address} = route.params;
   const dispatch = useAppDispatch();
   const {refreshing, refresh} = useReportRefresh(address);
-  const {scroller, cards, current, jumpTo, measure, follow} =
+  const {scroller, cards, current, jumpTo, release, measure, follow} =
     useSectionScroll();
   // This runs before the sections ask for themselves, in the order of the page.
   useLayoutEffect(() => {
@@ -47,6 +47,7 @@ export function ReportScreen({route}: Props): ReactElement {
         stickyHeaderIndices={[1]}
         scrollEventThrottle={100}
         onScroll={follow}
+        onScrollBeginDrag={release}
         onContentSizeChange={measure}
         refreshControl={
           <RefreshControl refreshing={refreshing} onRefresh={refresh} />
