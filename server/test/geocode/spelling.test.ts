@@ -49,9 +49,14 @@ const FOUND = {
     'Empire State Building, 350 5th Ave', '350 5th Ave (rear)', '350 5th Ave at 34th St', '350 5th Ave, Manhatten',
     '350 5th Ave\nNew York, N.Y. 10118\nUnited States', '350 5th Ave, Ma', '350 5th Ave, New York, NY 101',
     '350 5th Ave, Empire State Building, New York, NY', '350 5th Ave, Empire State Building', '350 5th Ave Ap',
+    'Empire State Building\n350 5th Ave, New York, NY 10118\nhttps://maps.app.goo.gl/AbC12345xyz', '350 5th Ave | Zillow',
+    'Address: 350 5th Ave', 'The Aspen at 350 5th Ave', '• 350 5th Ave', '(350 5th Ave)', '**350 5th Ave**',
+    '350 5th Ave #GARDEN', '350 5th Ave 4RR', '350 5th Ave, Lower Level', '350 5th Ave, Fourth Floor',
   ],
   '350 5th Avenue, Brooklyn, NY 11215': [
     '350 5th Ave Bklyn', '350 5th Ave 11215', '350 5th Ave, Park Slope', '350 5th Ave, Brooklyn, New York, NY, USA', '350 5th Ave Brook',
+    '350 5th Avenue #4B in Park Slope, Brooklyn | StreetEasy', '350 5th Ave in Brooklyn', '📍 350 5th Ave, Brooklyn',
+    '350 5th Ave, Brooklyn - $3,500/mo', '350 5th Ave 2 FL, Brooklyn', '350 5th Ave, Unit GA, Brooklyn', '350 5th Ave c/o Acme Co, Brooklyn',
   ],
   '38 West 34th Street, Manhattan, NY 10001': ['38 W. 34th St.', '38W 34 St', '38 w34th', '38 West Thirty-Fourth Street', '38 34th St'],
   '60 West 125th Street, Manhattan, NY 10027': ['60 West One Hundred Twenty-Fifth Street', '60 w 12'],
@@ -98,6 +103,7 @@ const MISSED = {
     '94 Washington St Norwalk CT', '94 Washington St, Ridgewood, NJ', '94 Washington St, Chelsea, MA', '94 Washington St, Brainerd, MN',
     '94 Washington St, Miami, FL 33101', '94 Washington St, Floral Park, NY 11001', '94 Washington St West Orange',
     '94 Washington St CT', '94 Washington St, West New York', '1 Capitol Square, Columbus, OH 43215', 'Hoboken', 'Dayton, Ohio', '07030',
+    '94 Washington St, Brooklyn, IN', '94 Washington St Gary IN', '94 Washington St in Hoboken',
   ],
   'not-found': [
     '352 5th Ave', '97 St Marks Pl', '120 1st Ave', '423T E 137 St', '96-104 St Marks Pl', '38 W 35 St', '38 E 34 St',
@@ -105,7 +111,7 @@ const MISSED = {
     '1279 zzqqxx street brooklyn', '31 Cranberry Ct', '33-28 Clearview Expy Sr W, Queens', '38 34 Queens Blvd', '7 E Tremont Bronx',
     '12 N St Austins Pl', '352 5th Ave, Empire State Building',
   ],
-  'house-number': ['Broadway', 'w 59 st new york', '5th Avenue', '59 Street', 'lex & 86', '86 & lex', 'Fulton Street and Broadway, New York', 'marcy houses'],
+  'house-number': ['Broadway', 'w 59 st new york', '5th Avenue', '59 Street', 'lex & 86', '86 & lex', 'Fulton Street and Broadway, New York', 'marcy houses', 'Broadway at 86 Street'],
   street: ['350', '85-03'],
 };
 

@@ -7,6 +7,7 @@ import {
   readLocality,
   type Locality,
 } from './locality.ts';
+import {withoutPasteDebris} from './pasted.ts';
 import {typedNumbers, type TypedNumber} from './typed-number.ts';
 
 /** One way to divide the text. The city's list of addresses decides between them. */
@@ -21,7 +22,7 @@ export type Parse = {
 export type Miss = {noMatch: NoMatch; missingPart?: MissingPart};
 
 /** `miss` is the answer if no parse finds anything. */
-export type TypedAddress = {parses: Parse[]; miss: Miss};
+type TypedAddress = {parses: Parse[]; miss: Miss};
 
 const CORNER = /[&@]|\b(?:AND|AT)\b|[A-Z] ?\//;
 const WHOLE_NAMES = ['BROADWAY', 'BOWERY', 'CONCOURSE'];
@@ -116,7 +117,7 @@ function explainMiss(text: string, rest: string | undefined): Miss {
 }
 
 export function readTypedAddress(typed: string): TypedAddress {
-  const text = withoutAsides(plainText(typed));
+  const text = withoutAsides(plainText(withoutPasteDebris(typed)));
   const numbers = typedNumbers(text);
   return {
     parses: numbers.flatMap(([number, rest]) =>
