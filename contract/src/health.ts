@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const copyStatusSchema = z.object({
+const copyStatusSchema = z.object({
   name: z.string(),
   state: z.enum(['loading', 'ready', 'stale', 'failed']),
   progress: z.object({done: z.number(), total: z.number()}).optional(),

@@ -15,7 +15,7 @@ export const sourceInfoSchema = z
 export type SourceInfo = z.infer<typeof sourceInfoSchema>;
 
 /** How one source fared in one answer. */
-export const sourceStatusSchema = z
+const sourceStatusSchema = z
   .object({
     datasetId: z.string(),
     name: z.string(),
@@ -27,6 +27,8 @@ export const sourceStatusSchema = z
     fetchedAt: instantSchema.optional(),
     /** The day of its newest record, citywide. */
     dataThrough: daySchema.optional(),
+    /** The city has stopped adding to it: `dataThrough` is far older than usual. */
+    frozen: z.boolean().optional(),
     /** The day the city last changed it. */
     updatedOn: daySchema.optional(),
     /** Rows that came back but could not be read, and are in no count. */

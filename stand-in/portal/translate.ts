@@ -15,8 +15,7 @@ const WORDS = new Set([
   ),
   ...Object.keys(FUNCTIONS),
 ]);
-const TOKEN =
-  /'(?:[^']|'')*'|-?\d+(?:\.\d+)?|:id|[a-z_]\w*(?:::number)?|[<>!]=|\S/gi;
+const TOKEN = /'(?:[^']|'')*'|-?\d+(?:\.\d+)?|:id|[a-z_]\w*|[<>!]=|\S/gi;
 const COMPARISON = /^([<>!]?=|[<>])$/;
 const TIME_LITERAL = /^'(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d)(\.\d{3})?'$/;
 
@@ -40,8 +39,7 @@ function translateClause(
 ): string {
   const tokens: string[] = soql.match(TOKEN) ?? [];
   const translated = tokens.map((token, index) => {
-    const [name = '', cast] = token.split('::');
-    const type = Object.hasOwn(columns, name) && columns[name];
+    const type = Object.hasOwn(columns, token) && columns[token];
     if (
       /^('.*'|-?\d.*|[(),*])$/s.test(token) ||
       COMPARISON.test(token) ||
@@ -52,15 +50,12 @@ function translateClause(
     if (token === ':id') {
       return 'rowid';
     }
-    if (type && cast) {
-      return `CAST("${name}" AS REAL)`;
-    }
     if (type) {
-      refuseMismatch(type, name, tokens.slice(index + 1, index + 3));
-    } else if (!aliases.includes(name)) {
-      throw badQuery('no-such-column', `No such column: ${name}`);
+      refuseMismatch(type, token, tokens.slice(index + 1, index + 3));
+    } else if (!aliases.includes(token)) {
+      throw badQuery('no-such-column', `No such column: ${token}`);
     }
-    return `"${name}"`;
+    return `"${token}"`;
   });
   return translated.join(' ');
 }

@@ -39,7 +39,7 @@ test('it counts the permits in force, and names the day and the match', () => {
     {count: 1, otherCount: 2},
     {items: [permit()], match: 'lot'},
   );
-  expect(view.line).toBe('1 permit in force');
+  expect(view.line).toBe('1 permit in force, counting the whole lot');
   expect(view.detail).toMatch(/^2 other permits/);
   expect(view.scope).toBe('As of Jan 6, 2027 · The whole lot');
 });

@@ -30,6 +30,18 @@ test('a failed extra source is named, and leaves the count exact', () => {
   });
 });
 
+test('a line from an expired reply or a frozen dataset gives its date', () => {
+  const from = fields =>
+    present({count: 0}, {sources: [source('Old', fields)]});
+  expect(
+    from({status: 'stale', fetchedAt: '2027-01-01T09:00:00-05:00'}).line,
+  ).toMatch(/\(as of Jan 1, 2027\)$/);
+  expect(from({frozen: true, dataThrough: '2026-06-11'})).toMatchObject({
+    line: expect.stringMatching(/\(as of Jun 11, 2026\)$/),
+    gaps: ['The city has added nothing since Jun 11, 2026: Old.'],
+  });
+});
+
 test('none found and not published are told apart', () => {
   expect(present({count: 0}).headline).toBe(
     'No records in the last 90 days of police data',

@@ -89,6 +89,39 @@ test('with a main source down, every figure is a lower limit', () => {
   expect(lines(view)['Open per home']).toBe('At least 1.5');
 });
 
+test('with a main source empty, every figure is a lower limit too', () => {
+  const view = present({summary: TWELVE_OPEN, unpublished: ['Housing']});
+  expect(view.line).toBe(
+    'At least 12 open violations, at least 2 immediately hazardous (missing: Housing)',
+  );
+  expect(view.blocks.map(({heading}) => heading)).toContain(
+    'By hazard (incomplete)',
+  );
+});
+
+test.each([
+  [{}, 'No open violations'],
+  [{match: 'lot'}, 'No open violations, counting the whole lot'],
+  [
+    {match: 'distance', summary: {count: 1}},
+    '1 open violation, counting all buildings within 100\u00a0ft',
+  ],
+  [
+    {unassigned: 16},
+    'No open violations name this building, but the lot has 16 that may be this building’s',
+  ],
+  [
+    {history: {vacateOrders: undefined}},
+    'No open violations, but vacate orders could not be checked',
+  ],
+  [
+    {unpublished: ['Summonses'], history: {isPublicHousing: true}},
+    'Not published yet (missing: Summonses)',
+  ],
+])('the line of %j stands alone', (fields, line) => {
+  expect(present(fields).line).toBe(line);
+});
+
 test('the four kinds of nothing differ', () => {
   const views = [
     present(),

@@ -29,4 +29,6 @@ export const partSchema = provenanceSchema.extend({
   total: z.int(),
   summary: summarySchema,
   period: periodSchema.optional(),
+  /** Where a count adds up several main sources, the names of those that hold no records at all. */
+  unpublished: z.array(z.string()).optional(),
 });

@@ -4,7 +4,7 @@ import {recordSchema} from '../record.ts';
 import {instantSchema, periodSchema} from '../time.ts';
 import {partSchema, summarySchema, tallySchema} from './base.ts';
 
-export const CRIME_LEVELS = ['felony', 'misdemeanor', 'violation'] as const;
+const CRIME_LEVELS = ['felony', 'misdemeanor', 'violation'] as const;
 export const crimeLevelSchema = z.enum(CRIME_LEVELS);
 export type CrimeLevel = z.infer<typeof crimeLevelSchema>;
 

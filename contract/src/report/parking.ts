@@ -16,7 +16,7 @@ const streetSideSchema = z.object({
   street: z.string(),
   side: compassSchema.optional(),
 });
-export type StreetSide = z.infer<typeof streetSideSchema>;
+type StreetSide = z.infer<typeof streetSideSchema>;
 
 /** "Hicks Street, east side". */
 export const curbName = ({street, side}: StreetSide): string =>

@@ -49,8 +49,8 @@ export const violationsSchema = partSchema
     match: buildingMatchSchema,
     /** Given only where the violations and the homes are of the same, single building. */
     homes: z.int().optional(),
-    /** The names of main sources that hold no records at all. */
-    unpublished: z.array(z.string()),
+    /** Open housing violations on the building's lot that name no building. They are in no count. */
+    unassigned: z.int().optional(),
     history: buildingHistorySchema,
   })
   .meta({id: 'Violations'});

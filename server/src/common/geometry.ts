@@ -26,12 +26,6 @@ export function boxOf(shape: GeoJson.Geometry): Box {
 export const boxAround = (centre: Point, radiusM: number): Box =>
   boxOf(circle(position(centre), radiusM + 1, {...METRES, steps: 4}).geometry);
 
-export const boxesOverlap = (a: Box, b: Box): boolean =>
-  a.south <= b.north &&
-  a.north >= b.south &&
-  a.west <= b.east &&
-  a.east >= b.west;
-
 export const shapeHolds = (shape: Shape, point: Point): boolean =>
   shape.type === 'MultiPolygon' &&
   booleanPointInPolygon(position(point), shape);

@@ -6,7 +6,7 @@ import {
 } from '../sources/column-types.ts';
 import {defineDataset} from '../sources/dataset.ts';
 import {byBinOrBbl} from '../sources/lot-columns.ts';
-import {atLatLon} from '../sources/position.ts';
+import {atWrittenLatLon} from '../sources/position.ts';
 import {columns} from '../sources/soql.ts';
 
 const column = columns({
@@ -31,6 +31,6 @@ export const bedbugFilings = defineDataset({
   cadence: 'Monthly',
   columns: column,
   date: column.filing_date,
-  position: atLatLon(column.latitude, column.longitude),
+  position: atWrittenLatLon(column.latitude, column.longitude),
   building: byBinOrBbl(column),
 });

@@ -12,7 +12,6 @@ const column = columns({
 const outline = {
   publisher: 'Department of City Planning',
   cadence: 'Quarterly',
-  columns: column,
   position: atShape(column.the_geom),
   copy: {checkEverySec: LIFETIME_SEC.civic},
 };
@@ -22,6 +21,7 @@ export const boroughs = defineDataset({
   id: 'gthc-hcne',
   name: 'Borough boundaries',
   use: 'Deciding whether a point is in the city',
+  columns: column,
 });
 
 export const boroughsWithWater = defineDataset({
@@ -29,4 +29,5 @@ export const boroughsWithWater = defineDataset({
   id: 'wh2p-dxnf',
   name: 'Borough boundaries with water',
   use: 'Accepting piers and other points off the shore',
+  columns: {the_geom: column.the_geom},
 });

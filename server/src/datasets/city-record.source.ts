@@ -18,12 +18,15 @@ const column = columns({
 });
 
 /** A notice's text is long and may name private people, so it is read only to place a hearing. */
-const hearingColumn = columns({
-  event_date: required(timestamp),
-  building_name: text,
-  street_address_1: text,
-  additional_description_1: text,
-});
+export const hearingColumns = {
+  ...column,
+  ...columns({
+    event_date: required(timestamp),
+    building_name: text,
+    street_address_1: text,
+    additional_description_1: text,
+  }),
+};
 
 export const cityRecord = defineDataset({
   id: 'dg92-zbpx',
@@ -31,7 +34,8 @@ export const cityRecord = defineDataset({
   publisher: 'Department of Citywide Administrative Services',
   use: 'Public hearings and agency rules, and news when no feed has any',
   cadence: 'Daily',
-  columns: {...column, ...hearingColumn},
+  // Most notices have no event.
+  columns: {...hearingColumns, ...columns({event_date: timestamp})},
   date: column.start_date,
   // Most other rows are personnel changes that name employees.
   only: oneOf(column.section_name, ['Public Hearings and Meetings', RULES]),
@@ -43,7 +47,7 @@ export const ruleNotices = {
 };
 
 type Notice = RowOf<typeof column>;
-export type HearingNotice = RowOf<typeof cityRecord.columns>;
+export type HearingNotice = RowOf<typeof hearingColumns>;
 
 const noticeItem = (row: Notice, time: WallTime): Omit<GovItem, 'type'> => ({
   id: `notice-${row.request_id}`,

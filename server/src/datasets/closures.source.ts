@@ -35,6 +35,7 @@ export const blockClosures = defineDataset({
   id: 'i6b5-j7bu',
   name: 'Street closures',
   use: 'Blocks that may be closed for construction',
+  busy: true,
   columns: {...column, ...columns({tostreetname: text})},
 });
 

@@ -1,7 +1,7 @@
 import {code, numberAsText, text, timestamp} from '../sources/column-types.ts';
 import {defineDataset} from '../sources/dataset.ts';
 import {byBinOrBbl} from '../sources/lot-columns.ts';
-import {atLatLon} from '../sources/position.ts';
+import {atWrittenLatLon} from '../sources/position.ts';
 import {columns, startsWith} from '../sources/soql.ts';
 
 // The apartment and the court's case number lead to a tenant, so neither is read.
@@ -23,7 +23,7 @@ export const evictions = defineDataset({
   cadence: 'Daily',
   columns: column,
   date: column.executed_date,
-  position: atLatLon(column.latitude, column.longitude),
+  position: atWrittenLatLon(column.latitude, column.longitude),
   building: byBinOrBbl(column),
   only: startsWith(column.residential_commercial_ind, 'R'),
 });

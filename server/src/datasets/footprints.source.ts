@@ -1,3 +1,4 @@
+import {bblSchema} from '@city/contract';
 import {code, geometry} from '../sources/column-types.ts';
 import {defineDataset} from '../sources/dataset.ts';
 import {atShape} from '../sources/position.ts';
@@ -25,3 +26,12 @@ export const footprints = defineDataset({
       or(equals(column.base_bbl, bbl), equals(column.mappluto_bbl, bbl)),
   },
 });
+
+/** A building's lots. A condominium's billing lot comes before the ground that it stands on. */
+export const lotsUnder = (row: {
+  mappluto_bbl?: string;
+  base_bbl?: string;
+}): string[] =>
+  [row.mappluto_bbl, row.base_bbl].flatMap(
+    lot => bblSchema.safeParse(lot).data ?? [],
+  );

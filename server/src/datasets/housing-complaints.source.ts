@@ -29,6 +29,7 @@ export const housingComplaints = defineDataset({
   cadence: 'Daily',
   columns: column,
   date: column.received_date,
+  busy: true,
   position: atLatLon(column.latitude, column.longitude),
   building: byBinOrBbl(column),
 });

@@ -11,7 +11,7 @@ import {
 } from '../sources/column-types.ts';
 import {defineDataset, rowUrl, type Row} from '../sources/dataset.ts';
 import {onNumberedLot} from '../sources/lot-columns.ts';
-import {atLatLon, pointOf} from '../sources/position.ts';
+import {atWrittenLatLon, pointOf} from '../sources/position.ts';
 import {columns} from '../sources/soql.ts';
 import {housingRating, orderTitle, withoutContact} from './housing-orders.ts';
 import {topicOf} from './violation-topics.ts';
@@ -45,7 +45,8 @@ export const housingViolations = defineDataset({
   cadence: 'Daily',
   columns: column,
   date: column.inspectiondate,
-  position: atLatLon(column.latitude, column.longitude),
+  busy: true,
+  position: atWrittenLatLon(column.latitude, column.longitude),
   building: {
     bin: column.bin,
     // Some rows lack the `bbl` column, but none lacks its three parts.

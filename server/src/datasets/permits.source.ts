@@ -8,7 +8,7 @@ import {
   timestamp,
 } from '../sources/column-types.ts';
 import {defineDataset} from '../sources/dataset.ts';
-import {atLatLon} from '../sources/position.ts';
+import {atLatLon, atWrittenLatLon} from '../sources/position.ts';
 import {
   and,
   columns,
@@ -64,6 +64,7 @@ export const permitsNow = defineDataset({
   cadence: 'Daily',
   columns: {...now, ...lotColumn},
   date: now.issued_date,
+  busy: true,
   position: atLatLon(now.latitude, now.longitude),
   building: {bin: now.bin, onLot},
 });
@@ -94,6 +95,6 @@ export const permitsOlder = defineDataset({
   use: 'Permits for jobs that were filed in the department’s earlier system',
   cadence: 'Daily',
   columns: {...older, ...lotColumn},
-  position: atLatLon(older.gis_latitude, older.gis_longitude),
+  position: atWrittenLatLon(older.gis_latitude, older.gis_longitude),
   building: {bin: older.bin__, onLot},
 });

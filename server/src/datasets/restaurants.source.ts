@@ -35,6 +35,7 @@ export const restaurantInspections = defineDataset({
   cadence: 'Most weekdays, about two days behind',
   columns: column,
   date: column.inspection_date,
+  busy: true,
   position: atLatLon(column.latitude, column.longitude),
   key: column.camis,
   copy: {checkEverySec: LIFETIME_SEC.section},

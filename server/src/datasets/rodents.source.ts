@@ -28,6 +28,7 @@ export const rodentVisits = defineDataset({
   cadence: 'Daily',
   columns: column,
   date: column.inspection_date,
+  busy: true,
   position: atLatLon(column.latitude, column.longitude),
   building: byBinOrBbl(column),
 });

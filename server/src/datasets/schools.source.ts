@@ -1,23 +1,10 @@
-import {LIFETIME_SEC, type Box, type SchoolRecord} from '@city/contract';
+import {LIFETIME_SEC, type SchoolRecord} from '@city/contract';
 import {streetName} from '../common/street-name.ts';
 import {squeeze} from '../common/text.ts';
-import {
-  code,
-  decimal,
-  numberAsText,
-  required,
-  text,
-} from '../sources/column-types.ts';
+import {code, numberAsText, required, text} from '../sources/column-types.ts';
 import {defineDataset, type Row} from '../sources/dataset.ts';
-import {atLatLon, pointOf} from '../sources/position.ts';
-import {
-  and,
-  atLeast,
-  atMost,
-  columns,
-  equals,
-  type Condition,
-} from '../sources/soql.ts';
+import {atWrittenLatLon, pointOf} from '../sources/position.ts';
+import {columns, equals} from '../sources/soql.ts';
 import {readGrades} from './school-grades.ts';
 
 /** 2019-20: the city has published no later list that carries school numbers. */
@@ -37,17 +24,6 @@ const column = columns({
   longitude: numberAsText,
 });
 
-const written = columns({latitude: text, longitude: text});
-
-/** The portal cannot turn this list's "NULL" into a number, so digits are compared: "-73" sorts before "-74". */
-const inBox = ({south, west, north, east}: Box): Condition =>
-  and(
-    atLeast(written.latitude, decimal(south)),
-    atMost(written.latitude, decimal(north)),
-    atLeast(written.longitude, decimal(east)),
-    atMost(written.longitude, decimal(west)),
-  );
-
 /** Some schools are listed twice, so keep one record of each id. */
 export const schoolLocations = defineDataset({
   id: 'wg9x-4ke6',
@@ -57,7 +33,7 @@ export const schoolLocations = defineDataset({
   cadence: 'No longer updated',
   columns: column,
   key: column.system_code,
-  position: {...atLatLon(column.latitude, column.longitude), inBox},
+  position: atWrittenLatLon(column.latitude, column.longitude),
   only: equals(column.status_descriptions, 'Open'),
   copy: {checkEverySec: LIFETIME_SEC.civic},
 });

@@ -37,6 +37,7 @@ export const serviceRequests = defineDataset({
   cadence: 'Daily, one or two days behind',
   columns: column,
   date: column.created_date,
+  busy: true,
   position: atLatLon(column.latitude, column.longitude),
 });
 

@@ -38,6 +38,7 @@ export const summonses = defineDataset({
   cadence: 'Every weekday',
   columns: column,
   date: column.issue_date,
+  busy: true,
   building: {
     bin: column.bin,
     onLot: onPaddedLot(column.boro, column.block, column.lot),

@@ -5,6 +5,7 @@ import {compareText, groupBy, uniqueBy} from '../common/collections.ts';
 import {textOfHtml} from '../common/html.ts';
 import {
   cityRecord,
+  hearingColumns,
   hearingItem,
   type HearingNotice,
 } from '../datasets/city-record.source.ts';
@@ -41,8 +42,8 @@ const occasion = ({item, area}: Located): string =>
 
 /** Soonest first. A correction or cancellation takes the place of the notice that it repeats. */
 export async function upcomingHearings(inquiry: Inquiry): Promise<Located[]> {
-  const {event_date, start_date, request_id} = cityRecord.columns;
-  const rows = await inquiry.rows(cityRecord, {
+  const {event_date, start_date, request_id} = hearingColumns;
+  const rows = await inquiry.select(cityRecord, hearingColumns, {
     where: atLeast(event_date, inquiry.today),
     order: [descending(start_date), descending(request_id)],
   });

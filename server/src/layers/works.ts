@@ -6,7 +6,7 @@ import {blockClosures, CLOSURE_DATASETS} from '../datasets/closures.source.ts';
 import {permitRecords} from '../datasets/permit-records.ts';
 import {permitsNow} from '../datasets/permits.source.ts';
 import {inBatches} from '../reading/batches.ts';
-import {isKnownEmpty} from '../reading/publication.ts';
+import {isKnownSilent} from '../reading/publication.ts';
 import {oneOf} from '../sources/soql.ts';
 import {rowsInWindow, type Finder} from './finding.ts';
 
@@ -47,6 +47,6 @@ export const findClosures: Finder = async (inquiry, {box, days}) => {
     }),
   );
   const items = lists.flatMap(list => list ?? []).sort(newestFirst);
-  const published = items.length > 0 || !isKnownEmpty(inquiry, blockClosures);
+  const published = items.length > 0 || !isKnownSilent(inquiry, blockClosures);
   return {items, cut: false, scope: {published, period}};
 };

@@ -1,5 +1,4 @@
 import {
-  bblSchema,
   RADIUS_M,
   usableBin,
   type BuildingMatch,
@@ -7,15 +6,18 @@ import {
   type Site,
 } from '@city/contract';
 import {boxAround, metresToShape} from '../common/geometry.ts';
-import {footprints} from '../datasets/footprints.source.ts';
+import {footprints, lotsUnder} from '../datasets/footprints.source.ts';
 import type {Dataset, Row} from '../sources/dataset.ts';
 import {and, cell, oneOf, or, type Condition} from '../sources/soql.ts';
+import {batchesOf} from './batches.ts';
 import type {Inquiry} from './inquiry.ts';
 import {footprintsOn} from './lots-plan.ts';
 import {rowsNear} from './nearby.ts';
 
 /** The records asked for next still need most of the deadline. */
 const FOOTPRINT_WAIT_MS = 4000;
+/** A lot can hold thousands of buildings. This many of each keep a query's address under 4 KB. */
+const AT_ONCE = {bins: 130, lots: 3};
 
 /** What counts as "this building": any of these building numbers or lots, or anything around a point. */
 export type Building = {
@@ -27,6 +29,10 @@ export type Building = {
 
 export type AboutBuildings = Dataset & Required<Pick<Dataset, 'building'>>;
 
+/** What the city writes for a building on this lot that it has not numbered. */
+export const placeholderBin = (bbl: string): string =>
+  `${bbl.slice(0, 1)}000000`;
+
 const distinct = (values: (string | undefined)[]): string[] =>
   [...new Set(values)].filter(value => value !== undefined).sort();
 
@@ -35,14 +41,11 @@ async function wholeLot(
   bbl: string,
 ): Promise<Building | undefined> {
   const rows = await footprintsOn(inquiry, bbl);
-  const lots = rows?.flatMap(row =>
-    [row.base_bbl, row.mappluto_bbl].map(lot => bblSchema.safeParse(lot).data),
-  );
   return (
     rows && {
       match: 'lot',
       bins: distinct(rows.map(row => usableBin(row.bin))),
-      lots: distinct([bbl, ...(lots ?? [])]),
+      lots: distinct([bbl, ...rows.flatMap(lotsUnder)]),
     }
   );
 }
@@ -79,19 +82,53 @@ export async function findBuilding(
   return site.bbl ? wholeLot(quick, site.bbl) : surroundings(quick, site);
 }
 
+/** One condition for each request that it takes to name the whole building. */
+function conditionsFor(
+  {building, position}: AboutBuildings,
+  {bins, lots, around}: Building,
+): Condition[] {
+  const someBins = batchesOf(bins, AT_ONCE.bins);
+  const someLots = batchesOf(lots, AT_ONCE.lots);
+  return Array.from(
+    {length: Math.max(someBins.length, someLots.length, 1)},
+    (_, index) =>
+      or(
+        oneOf(building.bin, someBins[index] ?? []),
+        ...(someLots[index] ?? []).map(building.onLot),
+        around && position?.inBox(boxAround(around, RADIUS_M.building)),
+      ),
+  );
+}
+
+/** A row can come by its lot in one reply and by its number in another. Twins within a reply are the city's own. */
+function withoutOverlap<R>([first = [], ...others]: R[][]): R[] {
+  const keyOf = (row: R): string => JSON.stringify(row);
+  const seen = new Set(others.length > 0 ? first.map(keyOf) : []);
+  return first.concat(
+    ...others.map(reply => {
+      const fresh = reply.filter(row => !seen.has(keyOf(row)));
+      fresh.forEach(row => seen.add(keyOf(row)));
+      return fresh;
+    }),
+  );
+}
+
 export async function rowsOfBuilding<D extends AboutBuildings>(
   inquiry: Inquiry,
   dataset: D,
-  {bins, lots, around}: Building,
+  target: Building,
   where?: Condition,
 ): Promise<Row<D>[] | undefined> {
   const {building, position} = dataset;
-  const matching = or(
-    oneOf(building.bin, bins),
-    ...lots.map(lot => building.onLot?.(lot)),
-    around && position?.inBox(boxAround(around, RADIUS_M.building)),
+  const {bins, around} = target;
+  const replies = await Promise.all(
+    conditionsFor(dataset, target).map(matching =>
+      inquiry.rows(dataset, {where: and(matching, where)}),
+    ),
   );
-  const rows = await inquiry.rows(dataset, {where: and(matching, where)});
+  const rows = replies.every(reply => reply !== undefined)
+    ? withoutOverlap(replies)
+    : undefined;
   if (!around) {
     return rows;
   }

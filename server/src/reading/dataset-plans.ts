@@ -15,7 +15,16 @@ import {refuseShrinkage} from './shrinkage.ts';
 /** Raise it when the tables change, or the way in which a cell is read. */
 const LAYOUT = 2;
 
-export type DatasetSummary = {span: Span; updatedOn?: Day; rowCount: number};
+type DatasetSummary = {
+  span: Span;
+  updatedOn?: Day;
+  rowCount: number;
+  /** When a dataset that is asked live was last seen to fill up after standing empty. */
+  refilledAt?: number;
+};
+
+export const holdsNothing = ({rowCount, span}: DatasetSummary): boolean =>
+  rowCount === 0 && !span.first && !span.last;
 
 const firstYear = ({first}: Span): number => Number(first?.slice(0, 4));
 
@@ -30,8 +39,15 @@ async function build(
   const request = spanRequest(dataset, today());
   const span = request ? await city.get(request) : {};
   const updatedOn = updatedAt ? dayOf(instantAt(updatedAt * 1000)) : undefined;
+  const previous = context.open(planOf(dataset));
   if (!copy) {
-    return {span, updatedOn, rowCount: 0};
+    const now = {span, updatedOn, rowCount: 0};
+    const refilled =
+      previous && holdsNothing(previous.summary) && !holdsNothing(now);
+    return {
+      ...now,
+      refilledAt: refilled ? Date.now() : previous?.summary.refilledAt,
+    };
   }
   const writer = rowWriter(db, dataset);
   const rowCount = await city.everyRow(dataset, {
@@ -45,7 +61,6 @@ async function build(
   if ((await city.updatedAt(id)) !== updatedAt) {
     throw new SourceError('incomplete', 'it changed during the download');
   }
-  const previous = context.open(planOf(dataset));
   // A year-to-date table starts afresh each year.
   const restarted =
     previous && firstYear(span) > firstYear(previous.summary.span);

@@ -84,6 +84,7 @@ export class Inquiry {
   async fetch<T>(
     source: SourceInfo,
     request: SourceRequest<T>,
+    notBefore?: number,
   ): Promise<T | undefined> {
     const {live, lifetimeSec} = this.means;
     try {
@@ -91,6 +92,7 @@ export class Inquiry {
         source,
         await live.read(request, {
           lifetimeSec,
+          notBefore,
           waitMs: Math.max(this.deadline - Date.now(), 0),
         }),
       );
@@ -105,17 +107,20 @@ export class Inquiry {
     }
   }
 
-  /** Asks the portal for chosen columns or aggregates. */
+  /** Asks the portal for chosen columns or aggregates. A read that may fail alone is noted under an `aside`. */
   async select<S extends Selection>(
     dataset: Dataset,
     select: S,
     query: Query,
+    source: SourceInfo = dataset,
   ): Promise<RowOf<S>[] | undefined> {
     const reply = await this.fetch(
-      dataset,
+      source,
       rowsRequest(dataset, select, query),
+      this.copies.read(planOf(dataset), ({summary}) => summary.refilledAt)
+        ?.value,
     );
-    this.ledger.entry(dataset).unreadRows += reply?.unread ?? 0;
+    this.ledger.entry(source).unreadRows += reply?.unread ?? 0;
     return reply?.rows;
   }
 

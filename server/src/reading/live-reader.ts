@@ -9,7 +9,12 @@ import type {Reply, ReplyCache} from '../storage/reply-cache.ts';
 /** Leaves time to answer with the other sources before the app gives up. */
 export const SOURCE_DEADLINE_MS = REQUEST_TIMEOUT_MS - 1500;
 
-type Terms = {lifetimeSec: number; waitMs: number};
+type Terms = {
+  lifetimeSec: number;
+  waitMs: number;
+  /** A reply from before this time is void, even as a stand-in. */
+  notBefore?: number;
+};
 
 function reread<T>(
   request: SourceRequest<T>,
@@ -38,10 +43,11 @@ export class LiveReader {
 
   async read<T>(
     request: SourceRequest<T>,
-    {lifetimeSec, waitMs}: Terms,
+    {lifetimeSec, waitMs, notBefore = 0}: Terms,
   ): Promise<Reading<T>> {
     const {url} = request;
-    const cached = this.cache.get(url);
+    const kept = this.cache.get(url);
+    const cached = kept && kept.fetchedAt >= notBefore && kept;
     const fresh =
       cached &&
       Date.now() - cached.fetchedAt < lifetimeSec * 1000 &&

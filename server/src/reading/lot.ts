@@ -1,18 +1,41 @@
-import type {Lot, Site} from '@city/contract';
+import {usableBin, type Lot, type Site} from '@city/contract';
+import {footprints, lotsUnder} from '../datasets/footprints.source.ts';
 import {pluto} from '../datasets/pluto.source.ts';
-import {and, equals} from '../sources/soql.ts';
+import {and, equals, oneOf} from '../sources/soql.ts';
 import type {Inquiry} from './inquiry.ts';
 
-/** City Planning gives each public owner one spelling. */
-const HOUSING_AUTHORITY = 'NYC HOUSING AUTHORITY';
+const HOUSING_AUTHORITY = [
+  'NYC HOUSING AUTHORITY',
+  'NEW YORK CITY HOUSING AUTHORITY',
+  'NYCHA',
+];
 
-/** `null` if the site names no lot or the city lists none by that number; `undefined` if the read failed. */
+/** An address that was found while the footprints were down has a building number and no lot. */
+async function lotNumberOf(
+  inquiry: Inquiry,
+  site: Site,
+): Promise<string | null | undefined> {
+  const number = usableBin(site.bin);
+  if (site.bbl || !number) {
+    return site.bbl ?? null;
+  }
+  const {bin, base_bbl, mappluto_bbl} = footprints.columns;
+  const rows = await inquiry.select(
+    footprints,
+    {base_bbl, mappluto_bbl},
+    {where: equals(bin, number)},
+  );
+  return rows && (rows.flatMap(lotsUnder)[0] ?? null);
+}
+
+/** `null` if the site is on no known lot or the city lists none by that number; `undefined` if the read failed. */
 export async function lotOf(
   inquiry: Inquiry,
-  {bbl}: Site,
+  site: Site,
 ): Promise<Lot | null | undefined> {
-  if (!bbl) {
-    return null;
+  const bbl = await lotNumberOf(inquiry, site);
+  if (typeof bbl !== 'string') {
+    return bbl;
   }
   const {ownername, ...facts} = pluto.columns;
   const thisLot = equals(facts.bbl, bbl);
@@ -21,7 +44,7 @@ export async function lotOf(
     inquiry.select(
       pluto,
       {bbl: facts.bbl},
-      {where: and(thisLot, equals(ownername, HOUSING_AUTHORITY))},
+      {where: and(thisLot, oneOf(ownername, HOUSING_AUTHORITY))},
     ),
   ]);
   if (!rows || !publicRows) {

@@ -44,10 +44,12 @@ export async function complaintsNear(
 ): Promise<PoliceComplaints> {
   const parts = await Promise.all(
     CRIME_DATASETS.map(async dataset => {
-      const [span, near] = await Promise.all([
-        inquiry.span(dataset),
-        rowsNear(inquiry, dataset, around),
-      ]);
+      const span = await inquiry.span(dataset);
+      // Only published days are asked for, so a reply cached before a release never stands for it.
+      const [to = around.period.to] = [around.period.to, span?.last].sort();
+      const period = {...around.period, to};
+      const near =
+        span && (await rowsNear(inquiry, dataset, {...around, period}));
       return (
         span &&
         near && {

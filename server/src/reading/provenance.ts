@@ -1,7 +1,13 @@
-import type {Provenance, SourceInfo, SourceStatus} from '@city/contract';
+import {
+  dayOf,
+  type Day,
+  type Provenance,
+  type SourceInfo,
+  type SourceStatus,
+} from '@city/contract';
 import {instantAt} from '../common/calendar.ts';
 import {compareText} from '../common/collections.ts';
-import {isDataset} from '../sources/dataset.ts';
+import {isDataset, isFrozenOn} from '../sources/dataset.ts';
 import type {LocalCopies} from '../storage/local-copies.ts';
 import {planOf} from './dataset-plans.ts';
 import type {Entry, Ledger} from './ledger.ts';
@@ -15,6 +21,11 @@ function statusOf(
     ? copies.read(planOf(source), copy => copy.summary)?.value
     : undefined;
   const answered = stale ? 'stale' : 'ok';
+  const readOn = dayOf(instantAt(fetchedAt ?? Date.now()));
+  // A cached reply does not hold what the city published after it.
+  const ifRead = (day?: Day): Day | undefined =>
+    day && day <= readOn ? day : undefined;
+  const newest = ifRead(dataThrough ?? summary?.span.last);
   return {
     datasetId: source.id,
     name: source.name,
@@ -22,8 +33,10 @@ function statusOf(
     status: error ? 'error' : answered,
     main,
     fetchedAt: fetchedAt ? instantAt(fetchedAt) : undefined,
-    dataThrough: dataThrough ?? summary?.span.last,
-    updatedOn: summary?.updatedOn,
+    dataThrough: newest,
+    frozen:
+      (isDataset(source) && isFrozenOn(readOn, source, newest)) || undefined,
+    updatedOn: ifRead(summary?.updatedOn),
     unreadRows: unreadRows || undefined,
   };
 }

@@ -9,7 +9,7 @@ import type {Inquiry} from '../reading/inquiry.ts';
 import type {CopyPlan} from '../storage/copy-plan.ts';
 
 /** A part with its whole list in order. Paging and provenance are added for it. */
-export type Findings<K extends PartKind> = Omit<
+type Findings<K extends PartKind> = Omit<
   ReportPart<K>,
   keyof Provenance | 'total'
 >;

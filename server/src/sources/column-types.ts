@@ -10,7 +10,6 @@ export type ColumnType<T> = {
   schema: z.ZodType<T>;
   /** Absent where the column cannot be compared. */
   literal?(value: NonNullable<T>): string;
-  cast?: string;
 };
 
 export const quote = (value: string): string =>
@@ -60,15 +59,14 @@ export const code: ColumnType<string | undefined> = {
   literal: quote,
 };
 
-/** A number in a text column, where "NULL" and the like mean none. */
+/** A number in a text column, where "NULL" and the like mean none. The portal compares it as text. */
 export const numberAsText: ColumnType<number | undefined> = {
   portalTypes: ['text'],
   schema: z
     .string()
     .transform(cell => (NUMERIC.test(cell) ? Number(cell) : undefined))
     .optional(),
-  literal: decimal,
-  cast: 'number',
+  literal: value => quote(decimal(value)),
 };
 
 /** Compares with a wall time, or with a day, which means its midnight. */

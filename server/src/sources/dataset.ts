@@ -1,5 +1,5 @@
-import type {Day, SourceInfo} from '@city/contract';
-import type {WallTime} from '../common/calendar.ts';
+import {sourceInfoSchema, type Day, type SourceInfo} from '@city/contract';
+import {addDays, type WallTime} from '../common/calendar.ts';
 import {OPEN_DATA} from './city-client.ts';
 import type {Position} from './position.ts';
 import type {Column, Condition, RowOf} from './soql.ts';
@@ -15,13 +15,14 @@ export type Dataset<C extends Columns = Columns> = SourceInfo & {
   columns: C;
   /** The date that windows are measured on. */
   date?: Column<WallTime | undefined>;
+  /** Set where the city adds records every week, so that a long silence means it has stopped. */
+  busy?: boolean;
   position?: Position;
   /** The column that rows are looked up by. It need not be unique. */
   key?: Column<string | undefined>;
   building?: {
     bin: Column<string | undefined>;
-    /** Absent where the dataset names no lot. */
-    onLot?(bbl: string): Condition;
+    onLot(bbl: string): Condition;
   };
   /** Rows outside this are never read, live or copied. */
   only?: Condition;
@@ -47,6 +48,18 @@ export const defineDataset = <D extends Omit<Dataset, 'url'>>(
 
 export const isDataset = (source: SourceInfo): source is Dataset =>
   'columns' in source;
+
+/** A dataset under another name, for a read whose failure casts no doubt on the main count. */
+export const aside = (dataset: Dataset, where: string): SourceInfo => ({
+  ...sourceInfoSchema.parse(dataset),
+  id: `${dataset.id}-${where.replaceAll(' ', '-')}`,
+  name: `${dataset.name} ${where}`,
+});
+
+const LONGEST_SILENCE_DAYS = 30;
+
+export const isFrozenOn = (day: Day, {busy}: Dataset, newest?: Day): boolean =>
+  Boolean(busy && newest && addDays(newest, LONGEST_SILENCE_DAYS) < day);
 
 /** The city's own copy of the rows that have this value. */
 export const rowUrl = (

@@ -5,6 +5,7 @@ import {
   between,
   cell,
   intersectsBox,
+  or,
   type Column,
   type Condition,
 } from './soql.ts';
@@ -31,6 +32,20 @@ export const atLatLon = (
   },
   inBox: ({south, west, north, east}) =>
     and(between(latitude, south, north), between(longitude, west, east)),
+});
+
+/** For coordinates in text columns. One junk cell would fail a cast, so their digits are compared. */
+export const atWrittenLatLon = (
+  latitude: Coordinate,
+  longitude: Coordinate,
+): Position => ({
+  ...atLatLon(latitude, longitude),
+  inBox: ({south, west, north, east}) =>
+    and(
+      between(latitude, south, north),
+      // "-73" sorts before "-74". The other order holds if the city retypes the column.
+      or(between(longitude, east, west), between(longitude, west, east)),
+    ),
 });
 
 export const atShape = (column: Column<Shape | undefined>): Position => ({

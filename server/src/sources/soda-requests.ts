@@ -72,7 +72,7 @@ const metadataSchema = z.object({
     .array(z.object({fieldName: z.string(), dataTypeName: z.string()}))
     .default([]),
 });
-export type Metadata = z.infer<typeof metadataSchema>;
+type Metadata = z.infer<typeof metadataSchema>;
 
 export const metadataRequest = (
   datasetId: string,

@@ -1,4 +1,4 @@
-import type {Box, Period, Point} from '@city/contract';
+import type {Box, Period} from '@city/contract';
 import {addDays, type WallTime} from '../common/calendar.ts';
 import type {Shape} from '../common/geometry.ts';
 import {
@@ -48,7 +48,7 @@ export function columns<Types extends Record<string, ColumnType<unknown>>>(
 ): Columns<Types> {
   const entries = Object.entries(types).map(([name, type]) => [
     name,
-    {name, type, [SOQL]: type.cast ? `${name}::${type.cast}` : name},
+    {name, type, [SOQL]: name},
   ]);
   return Object.fromEntries(entries);
 }
@@ -127,16 +127,6 @@ export const startsWith = (subject: Text, prefix: string): Condition =>
 export const like = (subject: Text, pattern: string): Condition =>
   condition(`${subject[SOQL]} like ${quote(pattern)}`);
 
-/** For points only: the portal drops a shape that is partly outside. */
-export const withinCircle = (
-  subject: Geometry,
-  {lat, lon}: Point,
-  radiusM: number,
-): Condition =>
-  condition(
-    `within_circle(${subject[SOQL]},${[lat, lon, radiusM].map(decimal).join(',')})`,
-  );
-
 export function intersectsBox(
   subject: Geometry,
   {south, west, north, east}: Box,
@@ -177,8 +167,6 @@ export const lowest = extreme('min');
 export const highest = extreme('max');
 export const monthOf = (subject: Time): Time =>
   call('date_trunc_ym', subject, timestamp);
-export const dateOf = (subject: Time): Time =>
-  call('date_trunc_ymd', subject, timestamp);
 
 export const ascending = (subject: Expression): Order => ({
   [SOQL]: subject[SOQL],

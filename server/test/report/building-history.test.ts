@@ -159,6 +159,7 @@ test('public housing is known by its owner or its violations, which stay out of 
   );
   assert.equal((await historyOf(uninspected)).isPublicHousing, true);
   assert.equal(history.isPublicHousing, false);
+  assert.equal((await historyOf(unnumbered)).isPublicHousing, undefined);
 });
 
 test('no column that names or leads to a private person is fetched', () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {BUILDINGS, TROUBLED} from '../../../stand-in/city/buildings.ts';
+import {footprintRow} from '../../../stand-in/tables/footprints.table.ts';
 import {lotRow} from '../../../stand-in/tables/pluto.table.ts';
 import {startApi} from '../support/api.ts';
 
@@ -12,9 +13,13 @@ const api = await startApi({
     '9nt8-h7nd': [
       {the_geom: TROUBLED.neighbourhood.area, ntaname: 'Crown Heights (North)'},
     ],
+    '5zhs-2jue': [footprintRow(estate)],
     [PLUTO]: [
       lotRow(TROUBLED),
-      lotRow(estate, {numbldgs: 9, ownername: 'NYC HOUSING AUTHORITY'}),
+      lotRow(estate, {
+        numbldgs: 9,
+        ownername: 'NEW YORK CITY HOUSING AUTHORITY',
+      }),
       lotRow(vacant, {yearbuilt: 0, numfloors: null, numbldgs: 0, unitsres: 0}),
     ],
   },
@@ -42,6 +47,11 @@ test('gives the neighborhood and the lot, and never fetches its owner', async ()
 test('tells a public housing lot', async () => {
   const {lot} = await api.report('overview', estate);
   assert.deepEqual([lot.buildings, lot.publicHousing], [9, true]);
+});
+
+test('finds the lot of a building that comes without one', async () => {
+  const {lot} = await api.report('overview', {...estate, bbl: undefined});
+  assert.deepEqual([lot.bbl, lot.publicHousing], [estate.bbl, true]);
 });
 
 test('a year of zero is unknown, but zero homes is a figure', async () => {

@@ -20,10 +20,20 @@ const [mixed, twice, crowded, shared, partial, down] = BUILDINGS.filter(
 const condo = BUILDINGS.findLast(({bbl, baseBbl}) => bbl !== baseBbl);
 const rear = {...shared, bin: '1999999'};
 const day = daysAgo(30);
+const bungalows = Array.from({length: 700}, (_, index) => ({
+  ...condo,
+  bin: String(5_800_001 + index),
+  bbl: '5099997501',
+  block: 9999,
+  lot: 7501,
+  baseBbl: String(5_099_990_001 + (index % 25)),
+}));
 
 const api = await startApi({
   rows: {
-    '5zhs-2jue': [mixed, shared, rear, condo].map(site => footprintRow(site)),
+    '5zhs-2jue': [mixed, shared, rear, condo, ...bungalows].map(site =>
+      footprintRow(site),
+    ),
     '64uk-42ks': [lotRow(mixed, {unitsres: 8}), lotRow(shared, {numbldgs: 2})],
     [HOUSING]: [
       housing(mixed, daysAgo(2), {class: 'A'}),
@@ -34,6 +44,10 @@ const api = await startApi({
       housing(rear, day),
       housing(condo, day, {bin: undefined, bbl: undefined}),
       housing(partial, day),
+      ...bungalows.map(home => housing(home, day)),
+      housing(bungalows[24], day, {bin: undefined, lot: 25}),
+      housing(down, day, {bin: undefined}),
+      housing(down, day, {bin: undefined, latitude: 'NULL', longitude: ''}),
     ],
     [OLDER]: [
       older(mixed, day, {issue_date: 'Y9990120'}),
@@ -119,6 +133,26 @@ test('a condominium’s lot is its billing lot and its base lot', async () => {
   assert.equal((await report({...condo, bin: undefined})).summary.count, 2);
 });
 
+test('a lot of hundreds of buildings is counted exactly, in requests that the portal accepts', async () => {
+  const lot = {...bungalows[0], bin: undefined};
+  assert.equal((await report(lot)).summary.count, 701);
+  await api.report('permits', lot);
+  const longest = Math.max(
+    ...api.portal.requests.map(({url}) => url.href.length),
+  );
+  assert.ok(longest < 4000, `${longest} characters`);
+});
+
+test('coordinates in text columns are searched past junk cells', async () => {
+  assert.equal((await report({lat: down.lat, lon: down.lon})).summary.count, 1);
+});
+
+test('open violations on the lot that name no building are told apart from the count', async () => {
+  const {summary, unassigned} = await report({...down, bin: '1999998'});
+  assert.deepEqual([summary.count, unassigned], [0, 2]);
+  assert.equal((await report(shared)).unassigned, 0);
+});
+
 test('a bare point finds violations that have no coordinates', async () => {
   const {items, match} = await report({lat: mixed.lat, lon: mixed.lon});
   assert.equal(match, 'distance');
@@ -137,7 +171,7 @@ test('a failed source is named, and asked again the next time', async () => {
     sources
       .filter(({status}) => status === 'error')
       .map(({datasetId}) => datasetId),
-    [HOUSING],
+    [HOUSING, `${HOUSING}-on-the-lot`],
   );
   assert.equal((await report(partial)).summary.count, 2);
 });

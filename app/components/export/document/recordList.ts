@@ -4,7 +4,7 @@ import {counted, formatNumber} from '../../../common/numbers';
 import type {RowView} from '../../report/model/blocks';
 import type {Reader} from '../../report/model/presenter';
 import {presentList} from '../../report/model/presentSection';
-import {missingSources, sourceNames} from '../../report/model/sourceLines';
+import {whatIsMissing} from '../../report/model/sourceLines';
 
 export type RecordList = {heading: string; rows: RowView[]};
 
@@ -32,7 +32,7 @@ export function recordList(
   failure?: string,
 ): RecordList {
   const {rows, cut} = presentList(kind, part, reader);
-  const missing = sourceNames(missingSources(part.sources));
+  const missing = whatIsMissing(part);
   const shortfall = compact([
     cut && 'The rest could not be loaded.',
     missing && `Missing: ${missing}.`,

@@ -7,9 +7,10 @@ import {PRESENTERS} from './presenters';
 import {SECTION_NAMES} from './sectionNames';
 import {
   describeGaps,
+  mainCaveats,
   missingSources,
+  orMore,
   sourceLine,
-  sourceNames,
   type SourceLine,
 } from './sourceLines';
 
@@ -20,7 +21,7 @@ export type SectionView = Omit<Account, 'outcome' | 'count' | 'brief'> & {
   /** `unchecked`: nothing was found, but a main source failed. */
   outcome: Outcome | 'unchecked';
   figure?: string;
-  /** The section in one line that stands alone, naming any main source that is missing. */
+  /** The section in one line that stands alone, saying if a main source is missing or old. */
   line: string;
   gaps: string[];
   sources: SourceLine[];
@@ -36,9 +37,10 @@ type Lead = Pick<SectionView, 'outcome' | 'figure' | 'headline' | 'detail'> &
 /** A failure never reads as a zero, whatever a section's own wording says. */
 function lead(
   {outcome, count, headline, detail, brief}: Account,
-  incomplete: boolean,
+  part: ReportPart,
 ): Lead {
-  if (incomplete && (outcome !== 'found' || count === 0)) {
+  const failed = missingSources(part.sources).length > 0;
+  if (failed && (outcome !== 'found' || count === 0)) {
     return {
       outcome: 'unchecked',
       headline: 'Could not be checked',
@@ -47,9 +49,7 @@ function lead(
     };
   }
   const figure =
-    count === undefined
-      ? undefined
-      : `${incomplete ? 'At least ' : ''}${formatNumber(count)}`;
+    count === undefined ? undefined : orMore(part, formatNumber(count));
   return {outcome, figure, headline, detail, brief};
 }
 
@@ -61,8 +61,8 @@ export function presentSection<K extends SectionKind>(
   const {sources, total, fetchedAt, sample} = part;
   const account = PRESENTERS[kind].account(part, reader);
   const {warning, scope, blocks, notes} = account;
-  const missing = missingSources(sources);
-  const {brief, ...top} = lead(account, missing.length > 0);
+  const caveats = mainCaveats(part);
+  const {brief, ...top} = lead(account, part);
   const statement = compact([
     compact([top.figure, top.headline]).join(' '),
     brief,
@@ -71,10 +71,7 @@ export function presentSection<K extends SectionKind>(
     ...top,
     kind,
     title: SECTION_NAMES[kind].title,
-    line:
-      missing.length > 0
-        ? `${statement} (missing: ${sourceNames(missing)})`
-        : statement,
+    line: caveats ? `${statement} (${caveats})` : statement,
     gaps: describeGaps(sources),
     sources: sources.map(sourceLine),
     warning,

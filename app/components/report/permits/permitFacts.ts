@@ -12,14 +12,11 @@ import {counted} from '../../../common/numbers';
 import type {Fact} from '../model/blocks';
 import {within} from '../model/phrases';
 import type {Reader} from '../model/presenter';
-import {failedSources} from '../model/sourceLines';
+import {whatIsMissing} from '../model/sourceLines';
 
 type Finding = Omit<Fact, 'label'>;
 
 const UNCHECKED: Finding = {value: 'Could not be checked', tone: 'caution'};
-
-export const lacksASystem = ({sources}: ReportPart<'permits'>): boolean =>
-  failedSources(sources).some(({main}) => main);
 
 function lengthOfRun(since: string, {now}: Reader): string | undefined {
   const months = differenceInMonths(now, parseISO(since));
@@ -59,7 +56,11 @@ function shedFact(part: ReportPart<'permits'>, reader: Reader): Fact {
     return {label, ...(sheds ? {value: 'No permit in force'} : UNCHECKED)};
   }
   const {address} = sheds[0];
-  const {value, note} = shedFinding(sheds[0], lacksASystem(part), reader);
+  const {value, note} = shedFinding(
+    sheds[0],
+    whatIsMissing(part) !== '',
+    reader,
+  );
   return {
     label,
     value,

@@ -7,10 +7,11 @@ import {formatDay} from '../../../common/dates';
 import {compact, dotted} from '../../../common/lists';
 import {counted, formatNumber, plural} from '../../../common/numbers';
 import type {Block} from '../model/blocks';
-import {matchScope} from '../model/matchScope';
+import {matchScope, widerThanBuilding} from '../model/matchScope';
 import {previewRows, unpublished} from '../model/phrases';
 import type {Presenter, Reader} from '../model/presenter';
-import {lacksASystem, permitFacts} from './permitFacts';
+import {orMore} from '../model/sourceLines';
+import {permitFacts} from './permitFacts';
 import {CLOSURES, MAJOR_WORK, permitsRow} from './permitRows';
 
 const NEARBY_ROWS = 2;
@@ -48,7 +49,7 @@ function otherPermits(part: ReportPart<'permits'>): string | undefined {
   const {count, otherCount} = part.summary;
   const others = counted(otherCount, count > 0 ? 'other permit' : 'permit');
   return otherCount > 0
-    ? `${lacksASystem(part) ? 'At least ' : ''}${others} on record ${plural(otherCount, 'is', 'are')} expired, finished or otherwise not in force.`
+    ? `${orMore(part, others)} on record ${plural(otherCount, 'is', 'are')} expired, finished or otherwise not in force.`
     : undefined;
 }
 
@@ -65,12 +66,15 @@ export const permitsPresenter: Presenter<'permits'> = {
     if (!part.published) {
       return {...unpublished(scope), ...common};
     }
-    const detail = otherPermits(part);
+    const found = {
+      ...common,
+      detail: otherPermits(part),
+      brief: widerThanBuilding(part.match, reader),
+    };
     return count === 0
-      ? {...common, detail, outcome: 'none', headline: 'No permits in force'}
+      ? {...found, outcome: 'none', headline: 'No permits in force'}
       : {
-          ...common,
-          detail,
+          ...found,
           outcome: 'found',
           count,
           headline: `${plural(count, 'permit')} in force`,

@@ -56,7 +56,7 @@ function heat({complaints, isPublicHousing}: BuildingHistory): Block | false {
   }));
   return bars.some(({value}) => value > 0)
     ? {type: 'bars', heading, bars}
-    : !isPublicHousing && {
+    : isPublicHousing === false && {
         type: 'text',
         heading,
         text: 'None in the last two winters.',

@@ -4,20 +4,13 @@ import {counted, formatNumber} from '../../../common/numbers';
 import type {Block, Fact} from '../model/blocks';
 import {previewRows} from '../model/phrases';
 import type {Reader} from '../model/presenter';
-import {missingSources} from '../model/sourceLines';
+import {orMore, whatIsMissing} from '../model/sourceLines';
 import {age, dollars, HAZARD_BADGES, violationRow} from './violationRow';
 
 type Part = ReportPart<'violations'>;
 
 /** Up to this many, the rows themselves say all that a chart would. */
 const FEW = 3;
-
-const isIncomplete = ({sources}: Part): boolean =>
-  missingSources(sources).length > 0;
-
-/** Every figure is a lower limit while a main source is missing. */
-export const orMore = (part: Part, figure: string): string =>
-  isIncomplete(part) ? `At least ${figure}` : figure;
 
 function perHome(part: Part, homes: number): Fact | undefined {
   const rate = part.summary.count / homes;
@@ -26,10 +19,10 @@ function perHome(part: Part, homes: number): Fact | undefined {
     note: `The building has ${counted(homes, 'home')}.`,
   };
   if (rate >= 0.1) {
-    const shown = isIncomplete(part) ? Math.floor(rate * 10) / 10 : rate;
+    const shown = whatIsMissing(part) ? Math.floor(rate * 10) / 10 : rate;
     return {...fact, value: orMore(part, formatNumber(shown))};
   }
-  return isIncomplete(part) ? undefined : {...fact, value: 'Under 0.1'};
+  return whatIsMissing(part) ? undefined : {...fact, value: 'Under 0.1'};
 }
 
 function figures(part: Part, reader: Reader): Fact[] {
@@ -74,6 +67,7 @@ function varied(open: ViolationRecord[]): ViolationRecord[] {
 export function openViolations(part: Part, reader: Reader): Block[] {
   const {count, byHazard, byTopic, inEnforcementProgram} = part.summary;
   const facts = figures(part, reader);
+  const partly = whatIsMissing(part) ? ' (incomplete)' : '';
   return compact<Block>([
     inEnforcementProgram && {
       type: 'notice',
@@ -82,7 +76,7 @@ export function openViolations(part: Part, reader: Reader): Block[] {
     },
     count > FEW && {
       type: 'shares',
-      heading: 'By hazard',
+      heading: `By hazard${partly}`,
       shares: HAZARDS.filter(hazard => byHazard[hazard] > 0).map(hazard => ({
         label: HAZARD_BADGES[hazard].text,
         tone: HAZARD_BADGES[hazard].tone,
@@ -91,14 +85,14 @@ export function openViolations(part: Part, reader: Reader): Block[] {
     },
     count > FEW && {
       type: 'text',
-      heading: 'What is wrong',
+      heading: `What is wrong${partly}`,
       text: byTopic
         .map(topic => `${topic.type}\u00a0(${formatNumber(topic.count)})`)
         .join(', '),
     },
     facts.length > 0 && {type: 'facts', facts},
     previewRows(
-      count > FEW ? 'Most serious' : 'Open now',
+      `${count > FEW ? 'Most serious' : 'Open now'}${partly}`,
       varied(part.items.filter(({status}) => status === 'open')),
       item => violationRow(item, reader),
       FEW,

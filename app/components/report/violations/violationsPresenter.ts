@@ -1,12 +1,13 @@
 import type {BuildingMatch, ReportPart} from '@city/contract';
-import {compact, dotted} from '../../../common/lists';
+import {compact, dotted, listed} from '../../../common/lists';
 import {counted, formatNumber, plural} from '../../../common/numbers';
 import type {Block} from '../model/blocks';
-import {matchScope} from '../model/matchScope';
+import {matchScope, widerThanBuilding} from '../model/matchScope';
 import {unpublished} from '../model/phrases';
-import type {Account, Presenter} from '../model/presenter';
+import type {Account, Presenter, Reader} from '../model/presenter';
+import {orMore} from '../model/sourceLines';
 import {buildingHistory} from './buildingHistory';
-import {openViolations, orMore} from './openViolations';
+import {openViolations} from './openViolations';
 import {NOT_COVERED} from './publicHousing';
 import {vacateWarning} from './vacateOrders';
 import {violationRow} from './violationRow';
@@ -30,7 +31,26 @@ const NOTES = [
   '“Immediate hazard” is the city’s class C or class 1, “Hazardous” its class B or 2, and “Minor” its class A or 3. Orders, and most buildings department violations, have no class.',
 ];
 
-function lead(part: Part, vacated: boolean): Lead {
+/** What the count alone would hide from someone who reads only its line. */
+function caveats({history, unassigned}: Part): string | false {
+  const {vacateOrders, isPublicHousing} = history;
+  const unchecked = compact([
+    !Array.isArray(vacateOrders) && 'vacate orders',
+    isPublicHousing === undefined && 'public housing',
+  ]);
+  const all = compact([
+    Array.isArray(vacateOrders) &&
+      vacateOrders.some(({inForce}) => inForce) &&
+      'a vacate order is in force',
+    unassigned &&
+      `the lot has ${formatNumber(unassigned)} that may be this building’s`,
+    isPublicHousing && 'public housing is only partly covered',
+    unchecked.length > 0 && `${listed(unchecked)} could not be checked`,
+  ]);
+  return all.length > 0 && `but ${all.join(', and ')}`;
+}
+
+function lead(part: Part, reader: Reader): Lead {
   const {
     count,
     closedCount,
@@ -43,6 +63,7 @@ function lead(part: Part, vacated: boolean): Lead {
     closedCount > 0 &&
       `${orMore(part, counted(closedCount, 'closed violation is', 'closed violations are'))} on file.`,
   ]).join(' ');
+  const limits = [widerThanBuilding(part.match, reader), caveats(part)];
   if (count > 0) {
     const urgent =
       immediate > 0 &&
@@ -52,11 +73,11 @@ function lead(part: Part, vacated: boolean): Lead {
       count,
       headline: plural(count, 'open violation'),
       detail,
-      brief: compact([
-        urgent,
-        isPublicHousing && 'but public housing is only partly covered',
-      ]).join(', '),
+      brief: compact([urgent, ...limits]).join(', '),
     };
+  }
+  if (part.unpublished?.length) {
+    return unpublished('');
   }
   if (isPublicHousing) {
     return {
@@ -69,18 +90,13 @@ function lead(part: Part, vacated: boolean): Lead {
           : undefined,
     };
   }
-  if (part.unpublished.length > 0) {
-    return unpublished('');
-  }
-  const [caveat] = compact([
-    vacated && 'but a vacate order is in force',
-    isPublicHousing === undefined && 'but public housing could not be checked',
-  ]);
   return {
     outcome: 'none',
-    headline: 'No open violations',
+    headline: part.unassigned
+      ? 'No open violations name this building'
+      : 'No open violations',
     detail,
-    brief: caveat,
+    brief: compact(limits).join(', '),
   };
 }
 
@@ -88,21 +104,26 @@ export const violationsPresenter: Presenter<'violations'> = {
   order: 'most serious',
   row: violationRow,
   account(part, reader) {
-    const warning = vacateWarning(part.history.vacateOrders, part.match);
+    const {unassigned, unpublished: empty = []} = part;
     return {
-      ...lead(part, warning !== undefined),
+      ...lead(part, reader),
       scope: dotted(matchScope(part.match, reader), 'Violations of any age'),
-      warning,
+      warning: vacateWarning(part.history.vacateOrders, part.match),
       blocks: compact<Block>([
         part.history.isPublicHousing && {
           type: 'notice',
           tone: 'neutral',
           text: NOT_COVERED,
         },
-        part.unpublished.length > 0 && {
+        unassigned && {
+          type: 'notice',
+          tone: 'caution',
+          text: `Not counted: ${counted(unassigned, 'open housing violation')} that the city lists on this lot without saying in which building.`,
+        },
+        empty.length > 0 && {
           type: 'notice',
           tone: 'neutral',
-          text: `Not published yet: ${part.unpublished.join('; ')}.`,
+          text: `Not published yet: ${empty.join('; ')}.`,
         },
         ...openViolations(part, reader),
         ...buildingHistory(part.history, reader),

@@ -1,8 +1,8 @@
-import {bblSchema, boroughOfDigit, usableBin, type Point} from '@city/contract';
+import {boroughOfDigit, usableBin, type Point} from '@city/contract';
 import type {Database} from 'better-sqlite3';
 import {streetName} from '../../common/street-name.ts';
 import {addressPoints} from '../../datasets/addresses.source.ts';
-import {footprints} from '../../datasets/footprints.source.ts';
+import {footprints, lotsUnder} from '../../datasets/footprints.source.ts';
 import type {Row} from '../../sources/dataset.ts';
 import {pointOf} from '../../sources/position.ts';
 import type {RowOf} from '../../sources/soql.ts';
@@ -32,7 +32,7 @@ export type Listing = Point & {
   bin?: string;
 };
 
-export type BookWriter = {
+type BookWriter = {
   addListing(listing: Listing): void;
   addBuilding(building: Building): void;
   addPoints(rows: Row<typeof addressPoints>[]): void;
@@ -60,9 +60,7 @@ function listingOf(row: Row<typeof addressPoints>): Listing[] {
 
 function buildingOf(row: RowOf<typeof LOT_COLUMNS>): Building[] {
   const bin = usableBin(row.bin);
-  const bbl = [row.mappluto_bbl, row.base_bbl].find(
-    lot => bblSchema.safeParse(lot).success,
-  );
+  const [bbl] = lotsUnder(row);
   return bin
     ? [{bin, bbl, garage: Number(row.feature_code === GARAGE_CODE)}]
     : [];

@@ -20,7 +20,7 @@ const COLUMNS = [
 const ADDRESS_TYPES = ['', 'V'];
 
 /** `lhnd` and `hhnd` are the low and the high house number. `parity` is 0 for a range with odd and even numbers. */
-export type DirectoryRow = Record<(typeof COLUMNS)[number], string>;
+type DirectoryRow = Record<(typeof COLUMNS)[number], string>;
 
 function wantedColumns(header: string[]): (string | false)[] {
   const names = header.map(

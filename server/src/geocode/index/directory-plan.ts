@@ -1,6 +1,7 @@
 import {usableBin, type Point} from '@city/contract';
 import {streetName} from '../../common/street-name.ts';
 import {footprints} from '../../datasets/footprints.source.ts';
+import {batchesOf} from '../../reading/batches.ts';
 import {refuseShrinkage} from '../../reading/shrinkage.ts';
 import {Downloader} from '../../sources/downloader.ts';
 import {pointOf} from '../../sources/position.ts';
@@ -17,9 +18,6 @@ import {
 import type {Book} from './book.ts';
 import {readDirectory} from './directory-file.ts';
 import {pointsPlan} from './points-plan.ts';
-
-/** Keeps a request's address under 8 KB. */
-const BINS_A_REQUEST = 300;
 
 /** The directory has no coordinates: `door` is another address point of the same building. */
 type Gap = Omit<Listing, keyof Point> & {bin: string; door?: Point};
@@ -75,8 +73,8 @@ async function findCentres(
 ): Promise<Map<string | undefined, Point | undefined>> {
   const {bin, the_geom} = footprints.columns;
   const centres = new Map<string | undefined, Point | undefined>();
-  for (let start = 0; start < bins.length; start += BINS_A_REQUEST) {
-    const where = oneOf(bin, bins.slice(start, start + BINS_A_REQUEST));
+  for (const batch of batchesOf(bins)) {
+    const where = oneOf(bin, batch);
     const {rows} = await city.get(
       rowsRequest(footprints, {bin, the_geom}, {where}),
     );

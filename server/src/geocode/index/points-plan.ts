@@ -5,7 +5,7 @@ import {Downloader} from '../../sources/downloader.ts';
 import type {CopyPlan} from '../../storage/copy-plan.ts';
 import {BOOK_LAYOUT, bookWriter, LOT_COLUMNS} from './book-writer.ts';
 
-export type IndexSummary = {points: number; lots: number; builtAt: number};
+type IndexSummary = {points: number; lots: number; builtAt: number};
 
 export const pointsPlan: CopyPlan<IndexSummary> = {
   name: 'address-index',

@@ -1,6 +1,5 @@
 import {
   RADIUS_M,
-  sourceInfoSchema,
   type PermitRecord,
   type Point,
   type WorkSite,
@@ -14,8 +13,7 @@ import {
 import {MAYBE_MAJOR, workTitle} from '../../datasets/permit-work.ts';
 import {permitsNow, permitsOlder} from '../../datasets/permits.source.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
-import type {Placed, Row} from '../../sources/dataset.ts';
-import {rowsRequest} from '../../sources/soda-requests.ts';
+import {aside, type Placed, type Row} from '../../sources/dataset.ts';
 import {
   and,
   atLeast,
@@ -29,26 +27,19 @@ import {joinFound, type Found} from './found.ts';
 const TYPES = MAYBE_MAJOR.flatMap(({type}) => type ?? []);
 const CODES = MAYBE_MAJOR.flatMap(({codes}) => codes);
 
-/** Noted as a source of its own, so that its failure casts no doubt on the building's count. */
-async function rowsAround<D extends Placed>(
+function rowsAround<D extends Placed>(
   inquiry: Inquiry,
   dataset: D,
   centre: Point,
   where: Condition,
 ): Promise<Row<D>[] | undefined> {
-  const source = {
-    ...sourceInfoSchema.parse(dataset),
-    id: `${dataset.id}-nearby`,
-    name: `${dataset.name} nearby`,
-  };
   const inBox = dataset.position.inBox(boxAround(centre, RADIUS_M.block));
-  const reply = await inquiry.fetch(
-    source,
-    rowsRequest<D['columns']>(dataset, dataset.columns, {
-      where: and(where, inBox),
-    }),
+  return inquiry.select<D['columns']>(
+    dataset,
+    dataset.columns,
+    {where: and(where, inBox)},
+    aside(dataset, 'nearby'),
   );
-  return reply?.rows;
 }
 
 /** The permits in force for major work within 150 m. */

@@ -26,7 +26,7 @@ import {
 } from '../../reading/building.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {rowsNear} from '../../reading/nearby.ts';
-import {isKnownEmpty} from '../../reading/publication.ts';
+import {isKnownSilent, unpublishedAmong} from '../../reading/publication.ts';
 import type {PartBuilder} from '../part-builder.ts';
 import {isConclusive, joinFound, type Found} from './found.ts';
 import {majorPermitsNear, workSites} from './major-work.ts';
@@ -72,16 +72,16 @@ async function closuresNear(
 
 function nearbyCount(
   found: Found<CityRecord>,
-  datasetEmpty: boolean,
+  silent: boolean,
 ): NearbyCount | undefined {
   if (!isConclusive(found)) {
     return undefined;
   }
   const count = found.records.length;
-  if (datasetEmpty && count === 0) {
+  if (silent && count === 0) {
     return {count, coverage: 'unpublished'};
   }
-  return {count, coverage: found.complete ? 'complete' : 'partial'};
+  return {count, coverage: found.complete && !silent ? 'complete' : 'partial'};
 }
 
 const nearestFirst = (a: CityRecord, b: CityRecord): number =>
@@ -110,7 +110,8 @@ export const permits: PartBuilder<'permits'> = {
       ),
     );
     const sheds = shedsOf(own.records, inquiry.today);
-    const datasetEmpty = isKnownEmpty(inquiry, permitsNow);
+    const unpublished = unpublishedAmong(inquiry, [permitsNow], own.records);
+    const complete = own.complete && unpublished.length === 0;
     return {
       items: [
         ...inForce.sort(majorFirst),
@@ -120,13 +121,17 @@ export const permits: PartBuilder<'permits'> = {
       ],
       match: own.match,
       asOf: inquiry.today,
-      published: !datasetEmpty || inForce.length > 0,
-      sheds: isConclusive({...own, records: sheds}) ? sheds : undefined,
+      unpublished,
+      published: unpublished.length === 0 || inForce.length > 0,
+      sheds: isConclusive({complete, records: sheds}) ? sheds : undefined,
       summary: {
         count: inForce.length,
         otherCount: others.length,
-        majorWork: nearbyCount({...major, records: sites}, datasetEmpty),
-        closures: nearbyCount(closures, isKnownEmpty(inquiry, blockClosures)),
+        majorWork: nearbyCount(
+          {...major, records: sites},
+          isKnownSilent(inquiry, permitsNow),
+        ),
+        closures: nearbyCount(closures, isKnownSilent(inquiry, blockClosures)),
       },
     };
   },

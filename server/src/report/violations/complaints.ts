@@ -4,7 +4,7 @@ import {tally, uniqueBy} from '../../common/collections.ts';
 import {sentenceCase} from '../../common/text.ts';
 import {housingComplaints} from '../../datasets/housing-complaints.source.ts';
 import type {Row} from '../../sources/dataset.ts';
-import {atLeast, equals, or, type Condition} from '../../sources/soql.ts';
+import {during, equals, or, type Condition} from '../../sources/soql.ts';
 
 /** One problem. A complaint can list several. */
 type Problem = Row<typeof housingComplaints>;
@@ -40,10 +40,12 @@ function winterYears(last: Day): number[] {
   return begun.slice(0, underWay.length + 2);
 }
 
+/** It names the last day, so that a reply cached before then is never counted as reaching it. */
 export function recentOrOpen(last: Day): Condition {
   const {received_date, complaint_status} = housingComplaints.columns;
+  const {from} = winterOf(Math.min(...winterYears(last)));
   return or(
-    atLeast(received_date, winterOf(Math.min(...winterYears(last))).from),
+    during(received_date, {from, to: last}),
     equals(complaint_status, 'OPEN'),
   );
 }

@@ -30,7 +30,7 @@ export function countPublicHousing(
   };
 }
 
-/** The lot's owner or a listed violation proves it. The owner rules it out or, where no lot is known, an empty list. */
+/** The lot's owner or a listed violation proves it. Only the owner rules it out: most developments have none listed. */
 export function isPublicHousing(
   lot: Lot | null | undefined,
   listed: Extra<PublicHousingViolations>,
@@ -38,5 +38,5 @@ export function isPublicHousing(
   if (lot?.publicHousing || (typeof listed === 'object' && listed.count > 0)) {
     return true;
   }
-  return lot || (lot === null && listed) ? false : undefined;
+  return lot ? false : undefined;
 }

@@ -7,7 +7,7 @@ import {
   registrations,
   ROLES,
 } from '../../datasets/registrations.source.ts';
-import type {Building} from '../../reading/building.ts';
+import {placeholderBin, type Building} from '../../reading/building.ts';
 import type {Inquiry} from '../../reading/inquiry.ts';
 import {isKnownEmpty, type Measured} from '../../reading/publication.ts';
 import type {Row} from '../../sources/dataset.ts';
@@ -33,7 +33,7 @@ export function registrationsOf(
   inquiry: Inquiry,
   {bins, lots}: Building,
 ): Extra<Registration[]> {
-  const unnumbered = lots.map(lot => `${lot.slice(0, 1)}000000`);
+  const unnumbered = lots.map(placeholderBin);
   const rows = fromCopy(inquiry, registrations, [...bins, ...unnumbered]);
   if (!Array.isArray(rows)) {
     return rows;
