@@ -6,6 +6,9 @@ import type {Config} from '../common/config.ts';
 import {Refusal} from '../common/refusal.ts';
 import {ErrorFilter} from './error.filter.ts';
 
+/** The browser app prints a PDF from a frame, which inherits its policy, and has this one inline script. */
+const PAGINATE_SCRIPT = "'sha256-teFmhJiaBrsTeC6Cxvrx3jgLVGV5gOMJHCuMnso3qBY='";
+
 /** What every request passes through: checks, limits and privacy headers. */
 export async function protect(
   app: NestFastifyApplication,
@@ -36,7 +39,7 @@ export async function protect(
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'", 'data:', 'blob:'],
-        scriptSrc: ["'self'"],
+        scriptSrc: ["'self'", PAGINATE_SCRIPT],
         styleSrc: ["'self'", "'unsafe-inline'"],
       },
     },
