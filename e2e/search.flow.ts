@@ -45,13 +45,14 @@ for (const [kind, text, message] of [
 test('an unreachable server is explained, and Retry finds the address', async ({
   page,
 }) => {
-  await page.route('**/geocode?*', route => route.abort(), {times: 1});
+  await page.route('**/geocode?*', route => route.abort());
   await search(page, '407 Marlow Street');
   await expect(
     page.getByText(
       /^Our server could not be reached.*Nothing is wrong with what you typed/,
     ),
   ).toBeVisible();
+  await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(page.getByTestId('suggestions')).toContainText(
     '407 Marlow Street',

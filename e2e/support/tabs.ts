@@ -1,10 +1,12 @@
-export const openTab = (page, name) => page.getByRole('tab', {name}).click();
+import type {Page} from '@playwright/test';
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', {name}).click();
 
 /** Call before the app opens. Gives the addresses that it would have opened in a new tab. */
-export async function catchNewTabs(page) {
-  await page.addInitScript(() => {
-    window.opened = [];
-    window.open = url => window.opened.push(url);
-  });
-  return () => page.evaluate(() => window.opened);
+export async function catchNewTabs(page: Page) {
+  await page.addInitScript(
+    'window.opened = []; window.open = url => opened.push(url)',
+  );
+  return () => page.evaluate<string[]>('opened');
 }

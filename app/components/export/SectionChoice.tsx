@@ -1,10 +1,10 @@
 import type {Address, SectionKind} from '@city/contract';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Checkbox} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
 import {layout} from '../../styles/layout';
 import {tones} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {CheckMark} from '../../ui/CheckMark';
 import {Touchable} from '../../ui/Touchable';
 import {SECTION_NAMES} from '../report/model/sectionNames';
 import {useReadiness} from './useReadiness';
@@ -31,12 +31,7 @@ export function SectionChoice({
       aria-checked={checked}
       onPress={onPress}
       style={[layout.row, layout.ruled]}>
-      <View aria-hidden style={styles.box}>
-        <Checkbox.Android
-          role="img"
-          status={checked ? 'checked' : 'unchecked'}
-        />
-      </View>
+      <CheckMark checked={checked} />
       <AppText variant="strong" style={layout.fill}>
         {title}
       </AppText>
@@ -51,7 +46,5 @@ export function SectionChoice({
 }
 
 const styles = StyleSheet.create({
-  // The whole row is the control.
-  box: {pointerEvents: 'none'},
   state: {maxWidth: '40%', textAlign: 'right'},
 });

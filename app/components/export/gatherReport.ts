@@ -11,7 +11,7 @@ import {fetchWholePart, partQuery} from '../../services/api/report';
 import type {GatheredSection} from './document/documentSection';
 import type {GatheredReport} from './document/reportDocument';
 
-export type ReportOrder = Omit<GatheredReport, 'overview' | 'sections'> & {
+type ReportOrder = Omit<GatheredReport, 'overview' | 'sections'> & {
   sections: SectionKind[];
 };
 

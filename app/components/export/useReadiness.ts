@@ -8,7 +8,6 @@ import {isPartial, isStale, UNCHECKED} from './document/documentSection';
 
 const WORDS = {
   loading: 'Loading…',
-  offline: 'Not available offline',
   error: UNCHECKED,
   unchecked: UNCHECKED,
   none: 'None found',
@@ -25,7 +24,11 @@ export function useReadiness(
   const section = useSection(kind, site);
   const {data} = useQuery(partQuery(kind, site));
   if (!('view' in section)) {
-    return {words: WORDS[section.status], flawed: section.status !== 'loading'};
+    return {
+      words:
+        section.status === 'offline' ? section.message : WORDS[section.status],
+      flawed: section.status !== 'loading',
+    };
   }
   const {outcome, total} = section.view;
   const partial = data && isPartial(data.value);

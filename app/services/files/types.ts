@@ -5,7 +5,7 @@ export type EmbeddedFonts = {regular: string; bold: string};
 export type Delivery = 'handed' | 'canceled' | 'downloaded' | 'copied';
 
 /** `fileName` has no extension. `title` becomes the subject of a mail. */
-export type Labeled = {fileName: string; title: string};
+type Labeled = {fileName: string; title: string};
 
 /** A file that is made, and not yet offered to anyone. */
 export type ReadyFile = {deliver(): Promise<Delivery>};

@@ -22,7 +22,6 @@ import {
 import {fileName} from './fileName';
 
 export const APP_NAME = 'City Data Explorer';
-export const SAMPLE_MARK = 'Sample data · not the city’s live records';
 export const ABOUT =
   'This report counts public records as the city published them. It does not rate a block, a building or a landlord. Records can be late or wrong, so check the linked sources before relying on one. Record times are New York time.';
 

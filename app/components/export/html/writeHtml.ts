@@ -1,9 +1,6 @@
+import {SAMPLE_MARK} from '../../../common/wording';
 import type {EmbeddedFonts} from '../../../services/files/types';
-import {
-  APP_NAME,
-  SAMPLE_MARK,
-  type ReportDocument,
-} from '../document/reportDocument';
+import {APP_NAME, type ReportDocument} from '../document/reportDocument';
 import {firstPage} from './firstPage';
 import {markup} from './markup';
 import {PAGE} from './page';

@@ -3,7 +3,7 @@ import {isWebLink} from '../../../common/links';
 import {compact} from '../../../common/lists';
 
 /** Mail programs leave lines of this length as they are, even when quoted. */
-export const LINE_CHARS = 72;
+const LINE_CHARS = 72;
 
 type Piece = string | false | undefined;
 

@@ -1,13 +1,9 @@
 import {dotted} from '../../../common/lists';
+import {SAMPLE_MARK} from '../../../common/wording';
 import type {SourceLine} from '../../report/model/sourceLines';
 import type {DocumentSection} from '../document/documentSection';
 import {factLine} from '../document/factLine';
-import {
-  ABOUT,
-  APP_NAME,
-  SAMPLE_MARK,
-  type ReportDocument,
-} from '../document/reportDocument';
+import {ABOUT, APP_NAME, type ReportDocument} from '../document/reportDocument';
 import {blockText, rowText} from './blocks';
 import {lines, linkLine, oneLine, paragraphs, wrapped} from './lines';
 
