@@ -8,6 +8,7 @@ import {
 } from './index/book.ts';
 import {rank, type Candidate} from './ranking.ts';
 import {rangeHolds} from './text/house-number.ts';
+import {postalBorough} from './text/mentions.ts';
 import {
   FIT,
   fitAsTyped,
@@ -99,6 +100,15 @@ function follow({parse, book, bookRank, fits}: Lead): Candidate[] {
   }));
 }
 
+/** Marble Hill is in Manhattan, but its mail says the Bronx. */
+const isElsewhere = ({entry, parse: {locality}}: Candidate): boolean =>
+  locality.named &&
+  entry.zip !== locality.zip &&
+  locality.boroughs.every(
+    typed =>
+      typed !== entry.borough && typed !== postalBorough(entry.zip ?? ''),
+  );
+
 /** The addresses that the text may mean, best first. Earlier books are trusted more. */
 export function matchAddresses(books: Book[], parses: Parse[]): Address[] {
   const leads = findLeads(books, parses, fitAsTyped);
@@ -106,5 +116,7 @@ export function matchAddresses(books: Book[], parses: Parse[]): Address[] {
   if (!leads.some(({namesAStreet}) => namesAStreet)) {
     leads.push(...findLeads(books, parses, fitWithSlip));
   }
-  return rank(leads.filter(({fits}) => fits.size > 0).flatMap(follow));
+  const candidates = leads.filter(({fits}) => fits.size > 0).flatMap(follow);
+  // A twin in another borough may follow the typed address, but never stand in for it.
+  return candidates.every(isElsewhere) ? [] : rank(candidates);
 }

@@ -109,7 +109,7 @@ const MISSED = {
     '352 5th Ave', '97 St Marks Pl', '120 1st Ave', '423T E 137 St', '96-104 St Marks Pl', '38 W 35 St', '38 E 34 St',
     '5800 Avenue V', '200 Park Ave S', '200 Park Avenue South, New York', '12 Bond St', '350 5th Zzz Ave Brooklyn',
     '1279 zzqqxx street brooklyn', '31 Cranberry Ct', '33-28 Clearview Expy Sr W, Queens', '38 34 Queens Blvd', '7 E Tremont Bronx',
-    '12 N St Austins Pl', '352 5th Ave, Empire State Building',
+    '12 N St Austins Pl', '352 5th Ave, Empire State Building', '94 Washington St, Brooklyn', '10 Bond St Brooklyn NY 11201',
   ],
   'house-number': ['Broadway', 'w 59 st new york', '5th Avenue', '59 Street', 'lex & 86', '86 & lex', 'Fulton Street and Broadway, New York', 'marcy houses', 'Broadway at 86 Street'],
   street: ['350', '85-03'],

@@ -16,8 +16,7 @@ import {inspectionRow} from '../../../stand-in/tables/restaurants.table.ts';
 import {visitRow} from '../../../stand-in/tables/rodents.table.ts';
 import {schoolRow} from '../../../stand-in/tables/schools.table.ts';
 import {requestRow} from '../../../stand-in/tables/service-requests.table.ts';
-import {startApi} from '../support/api.ts';
-import {until} from '../support/until.ts';
+import {startApi, withoutCopy} from '../support/api.ts';
 
 const home = TROUBLED;
 const [crowded, full] = NEIGHBOURHOODS.map(({centre}) => centre);
@@ -90,18 +89,6 @@ async function layer(key, box, window, server = api) {
   const {status, body} = await server.get(`/layers/${key}`, {...box, window});
   assert.equal(status, 200, JSON.stringify(body));
   return layerSchema.parse(body);
-}
-
-/** A server whose first load of a dataset never ends, so that it has to ask live. */
-async function withoutCopy(id, ownRows) {
-  const server = await startApi({
-    rows: {[id]: ownRows},
-    faults: {[id]: {hang: true}},
-    ready: false,
-  });
-  await until(() => server.portal.requests.some(asked => asked.id === id));
-  server.portal.faults[id] = undefined;
-  return server;
 }
 
 test('crime and crashes each end at their own newest record', async () => {

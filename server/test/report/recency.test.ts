@@ -3,14 +3,16 @@ import {readdirSync, utimesSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {CLEAN, TROUBLED} from '../../../stand-in/city/buildings.ts';
-import {daysAgo} from '../../../stand-in/city/days.ts';
+import {daysAgo, shiftDay} from '../../../stand-in/city/days.ts';
 import {runServer} from '../../../stand-in/run-server.ts';
 import {serveSampleCity} from '../../../stand-in/serve.ts';
 import {blockClosureRow} from '../../../stand-in/tables/closures.table.ts';
+import {crimeRow} from '../../../stand-in/tables/crime.table.ts';
 import {housingComplaintRow} from '../../../stand-in/tables/housing-complaints.table.ts';
 import {housingViolationRow} from '../../../stand-in/tables/housing-violations.table.ts';
 import {olderPermitRow} from '../../../stand-in/tables/older-permits.table.ts';
 import {summonsRow} from '../../../stand-in/tables/summonses.table.ts';
+import {withoutCopy} from '../support/api.ts';
 import {scratchFolder} from '../support/scratch.ts';
 
 const [HOUSING, COMPLAINTS, SUMMONSES] = [
@@ -77,4 +79,15 @@ test('a cached reply does not stand for what the city has published since', asyn
   await start();
   const {summary, history} = await report('violations');
   assert.deepEqual([summary.count, history.complaints.count], [1, 1]);
+});
+
+test('without a copy, crime is asked for only through the last day published', async () => {
+  const [id, last] = ['5uac-w243', daysAgo(100)];
+  const api = await withoutCopy(id, [crimeRow(TROUBLED, last)]);
+  await api.report('trends', TROUBLED);
+  const where = api.portal.requests
+    .filter(request => request.id === id)
+    .map(({url}) => url.searchParams.get('$where'))
+    .find(clause => clause?.includes('latitude'));
+  assert.ok(where.includes(`rpt_dt < '${shiftDay(last, 1)}`), where);
 });

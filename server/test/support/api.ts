@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after} from 'node:test';
 import {PART_SCHEMAS} from '@city/contract';
 import {launch} from '../../../stand-in/launch.ts';
+import {until} from './until.ts';
 
 /**
  * The built server on a tiny city: only the rows given, unless `empty` is false.
@@ -40,4 +41,16 @@ export async function startApi({ready = true, ...options} = {}) {
   }
 
   return {...api, get, report};
+}
+
+/** A server whose first load of a dataset never ends, so that it has to ask live. */
+export async function withoutCopy(id, ownRows) {
+  const server = await startApi({
+    rows: {[id]: ownRows},
+    faults: {[id]: {hang: true}},
+    ready: false,
+  });
+  await until(() => server.portal.requests.some(asked => asked.id === id));
+  server.portal.faults[id] = undefined;
+  return server;
 }

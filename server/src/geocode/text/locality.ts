@@ -6,6 +6,8 @@ export type Locality = {
   /** `unknown` is a name that is not one of the city's. */
   where: 'city' | 'outside' | 'unknown';
   boroughs: Borough[];
+  /** Whether a borough was named outright, rather than inferred. */
+  named: boolean;
   zip?: string;
   /** Set for a place on the city line, where an address with any other ZIP is a namesake. */
   onlyZips?: string[];
@@ -32,6 +34,7 @@ export function readLocality(words: string[]): Locality {
     where: outside ? 'outside' : within,
     boroughs:
       boroughs ?? (all('new-york').some(({key}) => key !== 'NY') ? ['MN'] : []),
+    named: has('borough'),
     zip: zip?.key,
     onlyZips: (zip ?? mentions.find(({zips}) => zips))?.zips,
   };

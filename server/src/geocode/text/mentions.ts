@@ -38,6 +38,10 @@ const ZIPS: Record<Borough, RegExp> = {
   SI: /^103/,
 };
 
+/** The borough that mail to a ZIP code names. */
+export const postalBorough = (zip: string): Borough | undefined =>
+  BOROUGHS.find(code => ZIPS[code].test(zip));
+
 const named = (
   kind: Mention['kind'],
   names: string[],
@@ -99,7 +103,7 @@ function loneWord(key: string): Mention {
     return {
       kind: 'zip',
       key,
-      borough: BOROUGHS.find(code => ZIPS[code].test(key)),
+      borough: postalBorough(key),
       zips: BORDER_ZIPS.includes(key) ? [key] : undefined,
     };
   }
