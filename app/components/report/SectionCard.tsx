@@ -1,6 +1,6 @@
 import type {Address, SectionKind} from '@city/contract';
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {Notice} from '../../ui/Notice';
 import {Skeleton} from '../../ui/Skeleton';
 import {SECTION_NAMES} from './model/sectionNames';
@@ -10,9 +10,13 @@ import {useSection} from './useSection';
 
 type Props = {kind: SectionKind; address: Address};
 
-function LiveSection({kind, address}: Props): ReactElement {
+function LiveSection({kind, address}: Props): ReactElement | null {
   const navigation = useNavigation();
   const section = useSection(kind, address, {unhurried: true});
+  // The cards begin below the first screen, which is painted without them.
+  if (!useDeferredValue(true, false)) {
+    return null;
+  }
   const retry = {label: 'Retry', onPress: section.retry};
   return (
     <SectionFrame

@@ -21,7 +21,7 @@ import {pack, unpack, type PackedPage} from './packed-page.ts';
 type Finished = {firstPage: PackedPage; laterItems: ReportPart['items']};
 
 const MIDTOWN: Site = {lat: 40.7484, lon: -73.9857};
-const KEPT_BYTES = 48 * 1024 * 1024;
+const KEPT_BYTES = 32 * 1024 * 1024;
 /** About what a record, or an entry's own bookkeeping, takes in memory. */
 const OBJECT_BYTES = 1000;
 

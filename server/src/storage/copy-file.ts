@@ -28,6 +28,8 @@ export function openCopy<Summary>(
     db = new Sqlite(file, {readonly: true});
     // A copy never changes, so its read lock is taken once, not for each query.
     db.pragma('locking_mode = EXCLUSIVE');
+    // The default, 16 MB for each of many copies, repeats what the system caches.
+    db.pragma('cache_size = -4000');
     const json = db.prepare('SELECT json FROM copy_label').pluck().get();
     const {layout, version, summary} = JSON.parse(
       json as string,
