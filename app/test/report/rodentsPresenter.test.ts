@@ -49,7 +49,7 @@ test('a pass does not hide earlier rats, and the building comes before the area'
     },
   });
   expect(view.line).toBe(
-    'The last inspection on this lot, in February 2024, found no rats, with rats found at 1 of 3 visits nearby in 90 days',
+    'The last inspection on this lot, in February 2024, found no rats, while 1 of 3 visits nearby in 90 days found rats',
   );
   expect(view.detail).toMatch(
     /2 inspections on record, most recently on Jan 9, 2024/,

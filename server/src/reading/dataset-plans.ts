@@ -1,4 +1,4 @@
-import {dayOf, LIFETIME_SEC, type Day} from '@city/contract';
+import {dayOf, LIFETIME_SEC} from '@city/contract';
 import type {Database} from 'better-sqlite3';
 import {instantAt, today} from '../common/calendar.ts';
 import {digest} from '../common/digest.ts';
@@ -10,21 +10,11 @@ import {atLeast, queryString} from '../sources/soql.ts';
 import {SourceError} from '../sources/source-error.ts';
 import type {CopyContext, CopyPlan} from '../storage/copy-plan.ts';
 import {rowWriter} from './copied-rows.ts';
+import {fullnessOf, type DatasetSummary} from './dataset-summary.ts';
 import {refuseShrinkage} from './shrinkage.ts';
 
 /** Raise it when the tables change, or the way in which a cell is read. */
 const LAYOUT = 2;
-
-type DatasetSummary = {
-  span: Span;
-  updatedOn?: Day;
-  rowCount: number;
-  /** When a dataset that is asked live was last seen to fill up after standing empty. */
-  refilledAt?: number;
-};
-
-export const holdsNothing = ({rowCount, span}: DatasetSummary): boolean =>
-  rowCount === 0 && !span.first && !span.last;
 
 const firstYear = ({first}: Span): number => Number(first?.slice(0, 4));
 
@@ -41,13 +31,11 @@ async function build(
   const updatedOn = updatedAt ? dayOf(instantAt(updatedAt * 1000)) : undefined;
   const previous = context.open(planOf(dataset));
   if (!copy) {
-    const now = {span, updatedOn, rowCount: 0};
-    const refilled =
-      previous && holdsNothing(previous.summary) && !holdsNothing(now);
-    return {
-      ...now,
-      refilledAt: refilled ? Date.now() : previous?.summary.refilledAt,
-    };
+    const fullness = fullnessOf(
+      await city.count({...dataset, only: undefined}),
+      previous?.summary,
+    );
+    return {span, updatedOn, rowCount: 0, ...fullness};
   }
   const writer = rowWriter(db, dataset);
   const rowCount = await city.everyRow(dataset, {
@@ -100,7 +88,7 @@ function createPlan(dataset: Dataset): CopyPlan<DatasetSummary> {
   };
 }
 
-/** One for each dataset. Of one that is asked live, only how recent it is gets kept. */
+/** One for each dataset. Of one that is asked live, only its dates and size are kept. */
 export const DATASET_PLANS: CopyPlan<DatasetSummary>[] =
   DATASETS.map(createPlan);
 

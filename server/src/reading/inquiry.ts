@@ -101,9 +101,7 @@ export class Inquiry {
         cause instanceof SourceError
           ? cause
           : new SourceError('changed', 'its reply could not be read');
-      log.warn(`${source.id} failed: ${error.message}`);
-      this.ledger.entry(source).error = error;
-      return undefined;
+      return this.fail(source, error);
     }
   }
 
@@ -114,11 +112,14 @@ export class Inquiry {
     query: Query,
     source: SourceInfo = dataset,
   ): Promise<RowOf<S>[] | undefined> {
+    const known = this.copies.read(planOf(dataset), copy => copy.summary);
+    if (known?.value.shrunk) {
+      return this.fail(source, new SourceError('incomplete', 'it has shrunk'));
+    }
     const reply = await this.fetch(
       source,
       rowsRequest(dataset, select, query),
-      this.copies.read(planOf(dataset), ({summary}) => summary.refilledAt)
-        ?.value,
+      known?.value.refilledAt,
     );
     this.ledger.entry(source).unreadRows += reply?.unread ?? 0;
     return reply?.rows;
@@ -196,6 +197,11 @@ export class Inquiry {
       ...provenanceOf(this.ledger, this.copies, mainSources),
       sample: this.means.sample,
     };
+  }
+
+  private fail(source: SourceInfo, error: SourceError): undefined {
+    log.warn(`${source.id} failed: ${error.message}`);
+    this.ledger.entry(source).error = error;
   }
 
   private fromCopy<D extends Dataset>(

@@ -1,6 +1,7 @@
 import type {CityRecord, Day} from '@city/contract';
 import {isFrozenOn, type Dataset} from '../sources/dataset.ts';
-import {holdsNothing, planOf} from './dataset-plans.ts';
+import {planOf} from './dataset-plans.ts';
+import {holdsNothing} from './dataset-summary.ts';
 import type {Inquiry} from './inquiry.ts';
 
 /** A dataset whose extent is checked in the background: a dated or a copied one. */

@@ -41,15 +41,19 @@ export class Downloader {
     return (await this.get(metadataRequest(datasetId))).rowsUpdatedAt;
   }
 
+  async count(dataset: Dataset, where?: Condition): Promise<number> {
+    const {rows} = await this.get(
+      rowsRequest(dataset, {total: rowCount}, {where, limit: 1}),
+    );
+    return rows[0]?.total ?? 0;
+  }
+
   /** Pages through a dataset, and throws unless it got as many rows as the city counts. */
   async everyRow<S extends Selection>(
     dataset: Dataset,
     {select, where, onPage}: Download<S>,
   ): Promise<number> {
-    const counted = await this.get(
-      rowsRequest(dataset, {total: rowCount}, {where, limit: 1}),
-    );
-    const total = counted.rows[0]?.total ?? 0;
+    const total = await this.count(dataset, where);
     let done = 0;
     for (let size = PAGE_ROWS; size === PAGE_ROWS && done <= total;) {
       const page = await this.get(

@@ -39,6 +39,20 @@ async function start() {
 after(() => server.stop().finally(city.stop));
 await start();
 
+/** As if an hour had passed for these datasets. */
+async function restartAndCheck(...ids) {
+  await server.stop();
+  for (const id of ids) {
+    const copy = join(
+      DATA_DIR,
+      readdirSync(DATA_DIR)[0],
+      `copies/${id}.sqlite`,
+    );
+    utimesSync(copy, new Date(), new Date(Date.now() - 3600_000));
+  }
+  await start();
+}
+
 async function report(kind) {
   const {lat, lon, bbl, bin} = TROUBLED;
   const query = new URLSearchParams({lat, lon, bbl, bin});
@@ -63,22 +77,32 @@ test('an empty or frozen dataset does not rule out a shed or a closure', async (
 
 test('a cached reply does not stand for what the city has published since', async () => {
   await report('violations');
-  await server.stop();
   city.portal.dataset(HOUSING).add([housingViolationRow(TROUBLED, daysAgo(9))]);
   city.portal
     .dataset(COMPLAINTS)
     .add([housingComplaintRow(TROUBLED, daysAgo(1))]);
-  for (const id of [HOUSING, COMPLAINTS]) {
-    const copy = join(
-      DATA_DIR,
-      readdirSync(DATA_DIR)[0],
-      `copies/${id}.sqlite`,
-    );
-    utimesSync(copy, new Date(), new Date(Date.now() - 3600_000));
-  }
-  await start();
+  await restartAndCheck(HOUSING, COMPLAINTS);
   const {summary, history} = await report('violations');
   assert.deepEqual([summary.count, history.complaints.count], [1, 1]);
+});
+
+test('a live dataset that has lost its rows counts as failed until it is whole', async () => {
+  const housing = city.portal.dataset(HOUSING);
+  const [here, elsewhere] = [TROUBLED, CLEAN].map(building =>
+    housingViolationRow(building, daysAgo(9)),
+  );
+  const outcomes = [];
+  for (const rows of [[here, elsewhere], [elsewhere], [here, elsewhere]]) {
+    housing.replace(rows);
+    await restartAndCheck(HOUSING);
+    const {summary, sources} = await report('violations');
+    outcomes.push([sources[0].status, summary.count]);
+  }
+  assert.deepEqual(outcomes, [
+    ['ok', 1],
+    ['error', 0],
+    ['ok', 1],
+  ]);
 });
 
 test('without a copy, crime is asked for only through the last day published', async () => {

@@ -106,7 +106,7 @@ export const rodentsPresenter: Presenter<'rodents'> = {
       detail,
       brief:
         summary.count > 0
-          ? `with rats found at ${formatNumber(summary.failedForRats)} of ${counted(summary.count, 'visit')} nearby in ${WINDOW_DAYS} days`
+          ? `while ${formatNumber(summary.failedForRats)} of ${counted(summary.count, 'visit')} nearby in ${WINDOW_DAYS} days found rats`
           : undefined,
       blocks: [...ownBlocks(part, reader), ...nearbyBlocks(part, reader)],
     };

@@ -32,7 +32,7 @@ const NOTES = [
 ];
 
 /** What the count alone would hide from someone who reads only its line. */
-function caveats({history, unassigned}: Part): string | false {
+function caveats({history, unassigned, summary}: Part): string | false {
   const {vacateOrders, isPublicHousing} = history;
   const unchecked = compact([
     !Array.isArray(vacateOrders) && 'vacate orders',
@@ -47,7 +47,8 @@ function caveats({history, unassigned}: Part): string | false {
     isPublicHousing && 'public housing is only partly covered',
     unchecked.length > 0 && `${listed(unchecked)} could not be checked`,
   ]);
-  return all.length > 0 && `but ${all.join(', and ')}`;
+  const turn = summary.count > 0 ? 'and' : 'but';
+  return all.length > 0 && `${turn} ${all.join(', and ')}`;
 }
 
 function lead(part: Part, reader: Reader): Lead {
