@@ -21,8 +21,6 @@ export class LocalCopies implements OnApplicationShutdown {
     maxThreads: 2,
     // Loads mostly wait for the city, and a hung one must not hold up the rest.
     concurrentTasksPerWorker: 64,
-    // V8 lets garbage pile up in proportion to this limit, which no load comes near.
-    resourceLimits: {maxOldGenerationSizeMb: 1024},
     idleTimeout: 2000,
     atomics: 'disabled',
   });
