@@ -47,3 +47,7 @@ export const provenanceSchema = z.object({
   provisional: z.boolean().optional(),
 });
 export type Provenance = z.infer<typeof provenanceSchema>;
+
+/** Whether every source answered just now, so that the answer is worth keeping. */
+export const isWhole = ({sources = []}: Partial<Provenance>): boolean =>
+  sources.every(({status}) => status === 'ok');

@@ -57,12 +57,10 @@ export class StoredTable {
       .prepare<[], unknown[]>(translate(this.table, params))
       .raw()
       .safeIntegers();
-    const selected = statement
-      .columns()
-      .map(({name, column}) => ({
-        name,
-        plain: PLAIN_TYPES.includes(this.table.columns[column ?? '']),
-      }));
+    const selected = statement.columns().map(({name, column}) => ({
+      name,
+      plain: PLAIN_TYPES.includes(this.table.columns[column ?? '']),
+    }));
     return statement.all().map(cells => {
       const row: PortalRow = {};
       selected.forEach(({name, plain}, index) => {

@@ -7,6 +7,7 @@ import {space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {ListRow} from '../../ui/ListRow';
+import {useReadyReports} from '../report/useReadyReports';
 import {PlaceActions} from './PlaceActions';
 
 type Props = {whenEmpty?: ReactElement; editable?: boolean};
@@ -14,6 +15,7 @@ type Props = {whenEmpty?: ReactElement; editable?: boolean};
 export function SavedPlaces({whenEmpty, editable}: Props): ReactElement | null {
   const navigation = useNavigation();
   const places = useSavedPlaces();
+  useReadyReports(places?.map(({address}) => address));
   const [editing, setEditing] = useState(false);
   if (editing && places?.length === 0) {
     setEditing(false);

@@ -3,11 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ListRow} from '../../ui/ListRow';
+import {useReadyReports} from '../report/useReadyReports';
 
 type Props = {addresses: Address[]};
 
 export function Suggestions({addresses}: Props): ReactElement {
   const navigation = useNavigation();
+  useReadyReports(addresses);
   return (
     <View testID="suggestions">
       {addresses.map(address => {

@@ -1,8 +1,9 @@
-import type {Provenance} from '@city/contract';
+import {isWhole, type Provenance} from '@city/contract';
 import type {UseQueryOptions} from '@tanstack/react-query';
 import {SERVER_URL} from '../../config/serverUrl';
 import {readCache, writeCache} from '../storage/cache';
 import {get, isOfflineFailure, type ApiRequest} from './client';
+import {queryClient} from './queryClient';
 
 export type Answer<T> = {
   value: T;
@@ -13,7 +14,7 @@ export type Answer<T> = {
 
 export type CachedQuery<T> = UseQueryOptions<Answer<T>>;
 
-type CachedRequest<T> = ApiRequest<T> & {
+export type CachedRequest<T> = ApiRequest<T> & {
   ttlSec: number;
   /** Of a path's requests with the same slot, the device keeps only the last answer, for offline use. */
   slot?: object;
@@ -22,24 +23,28 @@ type CachedRequest<T> = ApiRequest<T> & {
 const PROVISIONAL_TTL_SEC = 120;
 
 /** A partial answer is kept for offline use only. */
-function lifetimeOf(
-  {sources, provisional}: Partial<Provenance>,
-  ttlSec: number,
-): number {
-  if (sources?.some(({status}) => status !== 'ok')) {
+function lifetimeOf(answer: Partial<Provenance>, ttlSec: number): number {
+  if (!isWhole(answer)) {
     return 0;
   }
-  return provisional ? PROVISIONAL_TTL_SEC : ttlSec;
+  return answer.provisional ? PROVISIONAL_TTL_SEC : ttlSec;
 }
+
+const storageKey = ({path, params, slot}: CachedRequest<unknown>): string =>
+  JSON.stringify([SERVER_URL, path, slot ?? params]);
 
 async function read<T extends object>(
   request: CachedRequest<T>,
   acceptStored: boolean,
 ): Promise<Answer<T>> {
-  const {path, params, slot} = request;
-  const key = JSON.stringify([SERVER_URL, path, slot ?? params]);
+  const key = storageKey(request);
   const stored = await readCache(key, request.schema);
-  if (acceptStored && !slot && stored && stored.expiresAt > Date.now()) {
+  if (
+    acceptStored &&
+    !request.slot &&
+    stored &&
+    stored.expiresAt > Date.now()
+  ) {
     return {...stored, offline: false};
   }
   try {
@@ -65,3 +70,16 @@ export const cachedQuery = <T extends object>(
   staleTime: ({state}) =>
     Math.max((state.data?.expiresAt ?? 0) - state.dataUpdatedAt, 0),
 });
+
+/** Brings a fresh stored answer into memory, so that the next screen opens with it. The server is not asked. */
+export async function recall<T extends object>(
+  request: CachedRequest<T>,
+): Promise<void> {
+  const {queryKey} = cachedQuery(request);
+  const isUnknown = (): boolean => !queryClient.getQueryState(queryKey);
+  const stored =
+    isUnknown() && (await readCache(storageKey(request), request.schema));
+  if (stored && stored.expiresAt > Date.now() && isUnknown()) {
+    queryClient.setQueryData<Answer<T>>(queryKey, {...stored, offline: false});
+  }
+}

@@ -8,20 +8,33 @@ import {
   type ReportPart,
   type Site,
 } from '@city/contract';
-import {cachedQuery, type CachedQuery} from './cachedQuery';
+import {
+  cachedQuery,
+  recall,
+  type CachedQuery,
+  type CachedRequest,
+} from './cachedQuery';
 import {queryClient} from './queryClient';
 
-export const partQuery = <K extends PartKind>(
+const partRequest = <K extends PartKind>(
   kind: K,
   {lat, lon, bbl, bin}: Site,
   offset?: number,
-): CachedQuery<ReportPart<K>> =>
-  cachedQuery({
-    path: `/report/${kind}`,
-    params: {lat, lon, bbl, bin, offset},
-    schema: PART_SCHEMAS[kind],
-    ttlSec: partLifetimeSec(kind),
-  });
+): CachedRequest<ReportPart<K>> => ({
+  path: `/report/${kind}`,
+  params: {lat, lon, bbl, bin, offset},
+  schema: PART_SCHEMAS[kind],
+  ttlSec: partLifetimeSec(kind),
+});
+
+export const partQuery = <K extends PartKind>(
+  kind: K,
+  site: Site,
+  offset?: number,
+): CachedQuery<ReportPart<K>> => cachedQuery(partRequest(kind, site, offset));
+
+export const recallReport = (site: Site): void =>
+  PART_KINDS.forEach(kind => recall(partRequest(kind, site)));
 
 /** Only five or six requests to one host are sent at once, so the quick ones must not queue behind the slow. */
 const ASKING_ORDER = [

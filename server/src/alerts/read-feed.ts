@@ -2,6 +2,7 @@ import {
   areaRecordSchema,
   dayOf,
   FEED_SIZE,
+  isWhole,
   type AreaFeed,
   type AreaQuery,
   type AreaRecord,
@@ -32,7 +33,7 @@ async function currentRecords(
 ): Promise<AreaRecord[] | undefined> {
   try {
     const found = await feed.read(inquiry, area);
-    if (inquiry.provenance([]).sources.some(({status}) => status !== 'ok')) {
+    if (!isWhole(inquiry.provenance([]))) {
       return undefined;
     }
     return uniqueBy(found.sort(newestFirst), ({id}) => id)

@@ -1,4 +1,4 @@
-import type {Provenance} from '@city/contract';
+import {isWhole, type Provenance} from '@city/contract';
 import {LRUCache} from 'lru-cache';
 
 /** Spares the work of a repeated request. An answer with a failed source is not kept. */
@@ -14,7 +14,7 @@ export class FinishedAnswers<Answer extends Provenance> {
     let answer = this.answers.get(key);
     if (!answer) {
       answer = await work();
-      if (answer.sources.every(({status}) => status === 'ok')) {
+      if (isWhole(answer)) {
         this.answers.set(key, answer);
       }
     }

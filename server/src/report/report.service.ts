@@ -1,5 +1,6 @@
 import {
   COPIED_SECTIONS,
+  isWhole,
   PAGE_SIZE,
   partLifetimeSec,
   siteKey,
@@ -85,7 +86,7 @@ export class ReportService implements OnApplicationBootstrap {
         firstPage: pack({...part, items} as ReportPart),
         laterItems: part.items.slice(PAGE_SIZE),
       };
-      if (part.sources.every(({status}) => status === 'ok')) {
+      if (isWhole(part)) {
         this.finished.set(key, finished);
       }
     }
