@@ -33,9 +33,6 @@ export const partQuery = <K extends PartKind>(
   offset?: number,
 ): CachedQuery<ReportPart<K>> => cachedQuery(partRequest(kind, site, offset));
 
-export const recallReport = (site: Site): void =>
-  PART_KINDS.forEach(kind => recall(partRequest(kind, site)));
-
 /** Only five or six requests to one host are sent at once, so the quick ones must not queue behind the slow. */
 const ASKING_ORDER = [
   ...new Set<PartKind>([...COPIED_SECTIONS, ...SECTION_KINDS, 'overview']),
@@ -50,6 +47,9 @@ export const loadReport = (
       queryClient.prefetchQuery({...partQuery(kind, site), ...freshness}),
     ),
   );
+
+export const recallReport = (site: Site): void =>
+  ASKING_ORDER.forEach(kind => recall(partRequest(kind, site)));
 
 async function joinPages<K extends PartKind>(
   kind: K,
