@@ -1,8 +1,15 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {queryClient} from '../../services/api/queryClient';
+import {partQuery} from '../../services/api/report';
 import {passHours} from '../support/clock';
 import {refusal, serve} from '../support/fakeServer';
-import {crimePart, crimes, source} from '../support/fixtures';
-import {openSavedReport, press} from '../support/launchApp';
+import {ADDRESS, crimePart, crimes, source} from '../support/fixtures';
+import {launchApp, openSavedReport, press} from '../support/launchApp';
 
 const crimeRequests = requests =>
   requests.filter(({path}) => path === '/report/crime');
@@ -36,6 +43,17 @@ test('after a relaunch, a fresh section comes from the device', async () => {
   await openSavedReport();
   await screen.findByTestId('section-crime-ok');
   expect(crimeRequests(requests)).toEqual([]);
+});
+
+test('a saved report is made ready from the device, with no request', async () => {
+  await viewOnce(crimePart({count: 42}));
+  const requests = serve({});
+  await launchApp();
+  const {queryKey} = partQuery('crime', ADDRESS);
+  await waitFor(() =>
+    expect(queryClient.getQueryData(queryKey).value.summary.count).toBe(42),
+  );
+  expect(requests.filter(({path}) => path.startsWith('/report'))).toEqual([]);
 });
 
 test('a partial section is asked for again', async () => {

@@ -68,6 +68,10 @@ export function RecordsScreen({route}: Props): ReactElement {
         renderItem={renderRow}
         onEndReached={loadRest}
         windowSize={7}
+        // A row or two in every frame, rather than many in every few.
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={0}
+        scrollEventThrottle={16}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.gutters}
