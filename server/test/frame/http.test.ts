@@ -85,5 +85,5 @@ test('OpenAPI describes the routes with the contract', async () => {
 test('a city that cannot be reached is reported, with the way to the demo', async () => {
   const cutOff = await startApi({faults: {'*': {status: 503}}, ready: false});
   await until(() => cutOff.output().includes('cannot be reached'));
-  assert.match(cutOff.output(), /npm run demo/);
+  assert.match(cutOff.output(), /was not loaded.*npm run demo/s);
 });
