@@ -16,9 +16,9 @@ test('a past report reads as all ten sections did, also offline', async ({
   await startTrial(page);
   await savePlace(page, 'My block');
   await button(page, /My block/).click();
-  await page.getByTestId('report-complete').waitFor();
+  // The cards are drawn after the report's top.
+  await expect(page.getByTestId(/^section-.*-ok/)).toHaveCount(10);
   const shown = await sectionTexts(page.getByTestId('report'));
-  expect(shown).toHaveLength(10);
 
   await button(page, 'Report history').click();
   await page.context().setOffline(true);
