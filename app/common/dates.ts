@@ -5,16 +5,23 @@ import {parseISO} from 'date-fns/parseISO';
 // The server writes every time in New York's own offset. Reading the digits as
 // they stand shows New York time wherever the phone is.
 
+const written = new Map<string, string>();
+
+/** Formatting is slow, and thousands of records share few days and minutes. */
+function write(time: string, pattern: string): string {
+  const key = time + pattern;
+  const words = written.get(key) ?? format(parseISO(time), pattern);
+  written.set(key, words);
+  return words;
+}
+
 /** "Jan 6, 2027", of a day or an instant. */
 export const formatDay = (time: string, pattern = 'MMM d, yyyy'): string =>
-  format(parseISO(dayOf(time)), pattern);
+  write(dayOf(time), pattern);
 
 /** "11 am" or "12:30 pm", of HH:MM. */
 export const formatClock = (clock: string): string =>
-  format(
-    parseISO(`2000-01-01T${clock}`),
-    clock.endsWith(':00') ? 'h aaa' : 'h:mm aaa',
-  );
+  write(`2000-01-01T${clock}`, clock.endsWith(':00') ? 'h aaa' : 'h:mm aaa');
 
 export const formatInstant = (time: Instant): string =>
   `${formatDay(time)}, ${formatClock(time.slice(11, 16))}`;
