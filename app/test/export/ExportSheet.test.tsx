@@ -28,6 +28,7 @@ test('the choices last through a relaunch', async () => {
   await press('Every record', 'radio');
   await showActions();
   await press('Export');
+  await screen.findByLabelText(/^Schools, (?!Loading)/);
   expect(screen.getByRole('radio', {name: 'Plain text'})).toBeChecked();
   expect(screen.getByRole('radio', {name: 'Every record'})).toBeChecked();
   expect(screen.getByRole('checkbox', {checked: true})).toHaveAccessibleName(

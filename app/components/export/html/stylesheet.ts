@@ -64,8 +64,7 @@ footer {padding-top: 10px}
 .pair > div {width: ${PAGE.columnWidth}px}
 .block {padding-top: 8px}
 .block + .block {padding-top: 4px}
-.print {padding-top: 6px}
-.print + .print {padding-top: 2px}
+.print {padding-top: 5px}
 .print a {text-decoration: none}
 .notice {padding: 3px 8px; border-left: 3px solid}
 .row {padding: 2px 0; border-top: 1px solid ${colors.rule}}
