@@ -1,9 +1,8 @@
 import type {AreaActivity, AreaQuery} from '@city/contract';
 import {Injectable} from '@nestjs/common';
 import {Config} from '../common/config.ts';
-import {outsideCity} from '../common/refusal.ts';
 import {CityData} from '../reading/city-data.ts';
-import {isInCity} from '../reading/city-limits.ts';
+import {refuseOutsideCity} from '../reading/city-limits.ts';
 import {LocalCopies} from '../storage/local-copies.ts';
 import {crimeFeed} from './feeds/crime.ts';
 import {PERMIT_FEEDS} from './feeds/permits.ts';
@@ -29,9 +28,7 @@ export class AlertsService {
   ) {}
 
   async activity(query: AreaQuery): Promise<AreaActivity> {
-    if (!isInCity(this.copies, query)) {
-      throw outsideCity();
-    }
+    refuseOutsideCity(this.copies, query);
     const feeds = FEEDS.filter(({category}) =>
       query.categories.includes(category),
     ).map(feed =>

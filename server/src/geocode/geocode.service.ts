@@ -7,10 +7,10 @@ import {
 } from '@city/contract';
 import {Injectable} from '@nestjs/common';
 import {boxAround} from '../common/geometry.ts';
-import {outsideCity, Refusal} from '../common/refusal.ts';
+import {Refusal} from '../common/refusal.ts';
 import {addressPoints} from '../datasets/addresses.source.ts';
 import {CityData} from '../reading/city-data.ts';
-import {isInCity} from '../reading/city-limits.ts';
+import {refuseOutsideCity} from '../reading/city-limits.ts';
 import type {Condition} from '../sources/soql.ts';
 import {LocalCopies} from '../storage/local-copies.ts';
 import type {Book} from './index/book.ts';
@@ -49,9 +49,7 @@ export class GeocodeService {
   }
 
   async nearest(point: Point): Promise<Address> {
-    if (!isInCity(this.copies, point)) {
-      throw outsideCity();
-    }
+    refuseOutsideCity(this.copies, point);
     const [address] = await this.search(
       books => nearestAddresses(books, point),
       addressPoints.position.inBox(boxAround(point, RADIUS_M.block)),

@@ -6,11 +6,10 @@ import {
   type Point,
 } from '@city/contract';
 import {Injectable} from '@nestjs/common';
-import {outsideCity} from '../common/refusal.ts';
 import {cityRecord} from '../datasets/city-record.source.ts';
 import {landUse} from '../datasets/land-use.source.ts';
 import {CityData} from '../reading/city-data.ts';
-import {isInCity} from '../reading/city-limits.ts';
+import {refuseOutsideCity} from '../reading/city-limits.ts';
 import {districtsAt, type Districts} from '../reading/districts.ts';
 import {isKnownEmpty} from '../reading/publication.ts';
 import {boardName, seenFrom} from './area.ts';
@@ -34,8 +33,8 @@ export class GovernmentService {
   /** The city is asked for the same items whatever the point, so one cached reply serves everyone. */
   async list(topic: GovTopic, point?: Point): Promise<GovList> {
     const inquiry = this.city.inquire(LIFETIME_SEC.feed);
-    if (point && !isInCity(inquiry.copies, point)) {
-      throw outsideCity();
+    if (point) {
+      refuseOutsideCity(inquiry.copies, point);
     }
     const {read, sources} = TOPICS[topic];
     const [found, home] = await Promise.all([

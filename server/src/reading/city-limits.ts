@@ -1,4 +1,5 @@
 import {boxHolds, CITY_BOX, type Point} from '@city/contract';
+import {outsideCity} from '../common/refusal.ts';
 import {boroughs, boroughsWithWater} from '../datasets/boroughs.source.ts';
 import type {LocalCopies} from '../storage/local-copies.ts';
 import {copiedRows} from './copied-rows.ts';
@@ -6,7 +7,7 @@ import {planOf} from './dataset-plans.ts';
 import {covers} from './nearby.ts';
 
 /** The outlines decide; while there are none, the city's bounding box does. */
-export function isInCity(copies: LocalCopies, point: Point): boolean {
+function isInCity(copies: LocalCopies, point: Point): boolean {
   const box = {
     south: point.lat,
     north: point.lat,
@@ -24,4 +25,10 @@ export function isInCity(copies: LocalCopies, point: Point): boolean {
     }
   }
   return !outlined && boxHolds(CITY_BOX, point);
+}
+
+export function refuseOutsideCity(copies: LocalCopies, point: Point): void {
+  if (!isInCity(copies, point)) {
+    throw outsideCity();
+  }
 }

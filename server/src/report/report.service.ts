@@ -12,9 +12,8 @@ import {
 import {Injectable, type OnApplicationBootstrap} from '@nestjs/common';
 import {LRUCache} from 'lru-cache';
 import {today} from '../common/calendar.ts';
-import {outsideCity} from '../common/refusal.ts';
 import {CityData} from '../reading/city-data.ts';
-import {isInCity} from '../reading/city-limits.ts';
+import {refuseOutsideCity} from '../reading/city-limits.ts';
 import {LocalCopies} from '../storage/local-copies.ts';
 import {BUILDERS} from './builders.ts';
 import {pack, unpack, type PackedPage} from './packed-page.ts';
@@ -94,9 +93,7 @@ export class ReportService implements OnApplicationBootstrap {
   }
 
   private async build(kind: PartKind, site: Site): Promise<ReportPart> {
-    if (!isInCity(this.copies, site)) {
-      throw outsideCity();
-    }
+    refuseOutsideCity(this.copies, site);
     const builder = BUILDERS[kind];
     const inquiry = this.city.inquire(partLifetimeSec(kind));
     const findings = await builder.build(inquiry, site);
